@@ -1,0 +1,90 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+
+import { StorageError, type ApiError } from '../api/errors';
+import { ApiContext } from '../contexts/ApiContext';
+import { OutboxContext } from '../contexts/OutboxContext';
+import { useServices } from '../contexts/ServicesContext';
+import { SessionContext, type SessionState } from '../contexts/SessionContext';
+import { getOutboxKeyPrefix } from '../offline/outbox/OutboxStore';
+import { removeKeysWithPrefix } from '../offline/userStorage';
+import { writeSession, type Session } from './storedSession';
+import { useSessionScope } from './useSessionScope';
+import { useSignedOutCleanup } from './useSignedOutCleanup';
+
+interface SessionProviderProps {
+  initialSession: Session | null;
+  children: ReactNode;
+}
+
+/** Provides the session and its scope. Children are remounted when the user changes. */
+export function SessionProvider({ initialSession, children }: SessionProviderProps) {
+  const { sessionStorage } = useServices();
+  const [session, setSession] = useState(initialSession);
+  const [isSuspended, setIsSuspended] = useState(false);
+
+  /** Ends a session that the server no longer accepts, so a failure to clear it is harmless. */
+  const discardSession = useCallback(async () => {
+    await sessionStorage.clear().catch(() => undefined);
+    setSession(null);
+  }, [sessionStorage]);
+
+  const handleError = useCallback(
+    ({ code }: ApiError) => {
+      if (code === 'session_expired') void discardSession();
+      if (code === 'account_suspended') setIsSuspended(true);
+    },
+    [discardSession],
+  );
+
+  const scope = useSessionScope(session, handleError);
+  useSignedOutCleanup(session === null);
+
+  const state = useMemo<SessionState | null>(
+    () =>
+      scope && {
+        session,
+        isSuspended: session !== null && isSuspended,
+        async signIn(newSession) {
+          await writeSession(sessionStorage, newSession);
+          setIsSuspended(false);
+          setSession(newSession);
+        },
+        async signOut() {
+          await sessionStorage.clear().catch((cause: unknown) => {
+            throw new StorageError(cause);
+          });
+          // Offline, the server's session stays until it expires, but no device holds its token.
+          scope.api.POST('/auth/sign-out').catch(() => undefined);
+          setSession(null);
+        },
+        async eraseAccountData() {
+          if (!session) return;
+          scope.outbox?.stop();
+          await removeKeysWithPrefix(getOutboxKeyPrefix(session.userId)).finally(discardSession);
+        },
+        async markProfileSaved() {
+          if (!session || session.hasProfile) return;
+          const updatedSession = { ...session, hasProfile: true };
+          await writeSession(sessionStorage, updatedSession);
+          setSession((current) => (current === session ? updatedSession : current));
+        },
+        async checkSession() {
+          await scope.api.GET('/settings');
+          setIsSuspended(false);
+        },
+      },
+    [scope, session, isSuspended, sessionStorage, discardSession],
+  );
+
+  if (!scope) return null;
+  return (
+    <SessionContext value={state}>
+      <ApiContext value={scope.api}>
+        <OutboxContext value={scope.outbox}>
+          <QueryClientProvider client={scope.queryClient}>{children}</QueryClientProvider>
+        </OutboxContext>
+      </ApiContext>
+    </SessionContext>
+  );
+}
