@@ -1,3 +1,5 @@
+import { colors } from './colors';
+
 export const spacing = {
   xxs: 2,
   xs: 4,
@@ -36,6 +38,7 @@ export const sizes = {
 export const shadows = {
   card: '0 2px 6px rgba(15, 23, 42, 0.05)',
   floating: '0 6px 20px rgba(15, 23, 42, 0.25)',
+  selected: `0 0 0 1.5px ${colors.primary}`,
 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4, scrim: 0.45 } as const;

@@ -73,3 +73,8 @@ export function formatClockTime(clockTime: string, language: Language): string {
   const time = `${hour % 12 || 12}:${clockTime.slice(3)}`;
   return i18n.t(`common.clockTime.${getDayPeriod(hour)}`, { time, lng: language });
 }
+
+/** Formats a countdown as minutes and seconds: 0:24. */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

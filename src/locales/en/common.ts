@@ -11,6 +11,7 @@ export const common = {
   ok: 'OK',
   retry: 'Try again',
   loading: 'Loading',
+  loadMore: 'Show more',
   verified: 'Verified',
   perDay: '/ day',
   decrease: 'Less: {{label}}',
@@ -54,6 +55,6 @@ export const common = {
     noVoiceTitle: 'This phone has no English voice',
     noVoiceMessage:
       'Open the phone’s Settings, search for “Text-to-speech” or “Spoken Content”, and download the English voice. Then tap the speaker again.',
-    failed: 'The phone could not speak. Try again.',
+    failed: 'The phone could not speak',
   },
 } as const;

@@ -14,6 +14,7 @@ export const common: Translation<typeof english> = {
   ok: 'ठीक है',
   retry: 'फिर कोशिश करें',
   loading: 'खुल रहा है',
+  loadMore: 'और दिखाएँ',
   verified: 'जाँचा हुआ',
   perDay: '/ दिन',
   decrease: 'कम करें: {{label}}',
@@ -57,6 +58,6 @@ export const common: Translation<typeof english> = {
     noVoiceTitle: 'इस फ़ोन में हिन्दी आवाज़ नहीं है',
     noVoiceMessage:
       'फ़ोन की सेटिंग खोलें, “Text-to-speech” या “Spoken Content” खोजें और हिन्दी आवाज़ डाउनलोड करें। फिर स्पीकर का बटन दोबारा दबाएँ।',
-    failed: 'फ़ोन बोल नहीं पाया। फिर कोशिश करें।',
+    failed: 'फ़ोन बोल नहीं पाया',
   },
 };

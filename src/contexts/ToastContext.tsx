@@ -1,0 +1,81 @@
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getErrorKey, isRetryable } from '../api/errors';
+import { Toast, type ToastContent } from '../components/common/Toast';
+import { i18n } from '../locales';
+import { sizes, spacing } from '../theme';
+
+const DURATION_MS = 5_000;
+const DURATION_WITH_ACTION_MS = 10_000;
+// Clears the tab bar and a footer with one button.
+const BOTTOM_OFFSET = sizes.primaryButton + spacing.xxxl + spacing.sm;
+
+interface Toasts {
+  /** Replaces the toast on display. */
+  showToast(content: ToastContent): void;
+  /** Describes error, and offers onRetry when repeating the action can succeed. */
+  showErrorToast(error: unknown, onRetry?: () => unknown): void;
+  hideToast(): void;
+}
+
+const ToastContext = createContext<Toasts | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [content, setContent] = useState<ToastContent | null>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!content) return;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timer = setTimeout(
+      () => setContent(null),
+      content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  const toasts = useMemo<Toasts>(
+    () => ({
+      showToast: setContent,
+      showErrorToast: (error, onRetry) =>
+        setContent({
+          tone: 'error',
+          message: i18n.t(`errors.${getErrorKey(error)}`),
+          action:
+            onRetry && isRetryable(error)
+              ? { label: i18n.t('common.retry'), onPress: onRetry }
+              : undefined,
+        }),
+      hideToast: () => setContent(null),
+    }),
+    [],
+  );
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {content && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
+          <Toast {...content} onDismiss={toasts.hideToast} />
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+/** The returned object never changes identity. */
+export function useToast(): Toasts {
+  const toasts = useContext(ToastContext);
+  if (!toasts) throw new Error('useToast requires a ToastProvider');
+  return toasts;
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', left: spacing.page, right: spacing.page },
+});
