@@ -19,7 +19,7 @@ interface ScreenProps extends ScreenHeaderProps {
   subheader?: ReactNode;
   /** Docked at the bottom and above the keyboard. */
   footer?: ReactNode;
-  /** False when the body scrolls by itself, as PagedList does. */
+  /** False when the body scrolls by itself, as PagedListView does. */
   scroll?: boolean;
   /** Enables pull to refresh on a scrolling body. */
   onRefresh?: () => Promise<unknown>;

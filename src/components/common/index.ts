@@ -20,7 +20,7 @@ export * from './ListGroup';
 export * from './ListRow';
 export * from './Notice';
 export * from './OptionSheet';
-export * from './PagedList';
+export * from './PagedListView';
 export * from './ProgressSegments';
 export * from './RadioMark';
 export * from './Screen';

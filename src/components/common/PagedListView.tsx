@@ -9,22 +9,20 @@ import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { SkeletonCards } from './SkeletonCards';
 
-/** The part of a TanStack query or infinite query result that the list uses. */
-export interface ListQuery {
-  error: unknown;
-  refetch: () => Promise<unknown>;
-  isFetching?: boolean;
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
-}
-
-interface PagedListProps<Item> {
+/** The result of usePagedList. A list of one page omits the paging members. */
+export interface ListSource<Item> {
   /** Undefined until there is data. Items stay on display when a later fetch fails. */
   items: readonly Item[] | undefined;
-  query: ListQuery;
-  /** Must keep its identity between renders for rows to skip re-rendering. */
+  error: unknown;
+  refresh: () => Promise<unknown>;
+  loadMore?: () => void;
+  hasMore?: boolean;
+  isLoadingMore?: boolean;
+}
+
+interface PagedListViewProps<Item> {
+  list: ListSource<Item>;
+  /** Should return a memoised row. */
   renderItem: (info: { item: Item; index: number }) => ReactElement | null;
   /** The list scrolls to the item whose ID is that of the speech item being read. */
   getItemId: (item: Item) => string;
@@ -36,9 +34,8 @@ interface PagedListProps<Item> {
 }
 
 /** A virtualised list for a Screen with scroll={false}. */
-export function PagedList<Item>({
-  items,
-  query,
+export function PagedListView<Item>({
+  list: { items, error, refresh, loadMore, hasMore, isLoadingMore },
   renderItem,
   getItemId,
   empty,
@@ -46,11 +43,11 @@ export function PagedList<Item>({
   header,
   footer,
   testID,
-}: PagedListProps<Item>) {
+}: PagedListViewProps<Item>) {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<Item>>(null);
   const player = useReadAloudPlayer();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(refresh);
 
   useEffect(
     () =>
@@ -62,14 +59,9 @@ export function PagedList<Item>({
     [player, items, getItemId],
   );
 
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-  }
-
   function renderPlaceholder() {
     if (items) return empty;
-    if (query.error && !query.isFetching)
-      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (error) return <ErrorState error={error} onRetry={refresh} />;
     return skeleton;
   }
 
@@ -80,10 +72,9 @@ export function PagedList<Item>({
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemId}
-      strictMode
       initialNumToRender={6}
       windowSize={7}
-      onEndReached={fetchNextPage}
+      onEndReached={() => loadMore?.()}
       onEndReachedThreshold={1}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength })
@@ -95,14 +86,9 @@ export function PagedList<Item>({
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         <View style={styles.section}>
-          {query.isFetchingNextPage && <SkeletonCards count={1} compact />}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <Button
-              label={t('common.loadMore')}
-              icon="refresh"
-              variant="secondary"
-              onPress={fetchNextPage}
-            />
+          {isLoadingMore && <SkeletonCards count={1} compact />}
+          {hasMore && !isLoadingMore && (
+            <Button label={t('common.loadMore')} variant="secondary" onPress={() => loadMore?.()} />
           )}
           {footer}
         </View>
