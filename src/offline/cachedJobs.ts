@@ -64,5 +64,7 @@ export function filterCachedJobs(queryClient: QueryClient, filters: JobFilters):
         job.trade === (filters.trade ?? job.trade) &&
         job.dailyWage >= (filters.minWage ?? 0),
     )
-    .sort((first, second) => first.distanceKm - second.distanceKm || (first.id < second.id ? -1 : 1));
+    .sort(
+      (first, second) => first.distanceKm - second.distanceKm || (first.id < second.id ? -1 : 1),
+    );
 }

@@ -59,7 +59,10 @@ export function overlayReports(
       continue;
     }
     const queued = { ...input, id, targetName, text: input.text ?? '', isWaiting };
-    result = [{ ...queued, status: 'open', createdAt: new Date(createdAt).toISOString() }, ...result];
+    result = [
+      { ...queued, status: 'open', createdAt: new Date(createdAt).toISOString() },
+      ...result,
+    ];
   }
   return result;
 }

@@ -14,6 +14,8 @@ export async function writeToCache<Data>(
     state?.data !== undefined && state.fetchStatus === 'idle' && !state.isInvalidated;
 
   await queryClient.cancelQueries({ queryKey, exact: true });
-  queryClient.setQueryData<Data>(queryKey, update, { updatedAt: state?.dataUpdatedAt || undefined });
+  queryClient.setQueryData<Data>(queryKey, update, {
+    updatedAt: state?.dataUpdatedAt || undefined,
+  });
   if (!isCurrent) void queryClient.invalidateQueries({ queryKey, exact: true });
 }

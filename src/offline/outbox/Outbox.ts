@@ -186,7 +186,9 @@ export class Outbox {
     );
     this.retries.set(id, { failureCount, isRateLimited: retryAfterMs > 0, cancelTimer });
 
-    const blockedItems = this.getPendingItems(getSubject(command)).filter((item) => !item.isWaiting);
+    const blockedItems = this.getPendingItems(getSubject(command)).filter(
+      (item) => !item.isWaiting,
+    );
     if (blockedItems.length === 0) return;
     this.setItems(
       this.items.map((item) => (blockedItems.includes(item) ? { ...item, isWaiting: true } : item)),
