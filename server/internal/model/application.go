@@ -1,0 +1,49 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// ApplicationStatus is the state of an application.
+type ApplicationStatus string
+
+// The values of ApplicationStatus.
+const (
+	ApplicationStatusApplied     ApplicationStatus = "applied"
+	ApplicationStatusShortlisted ApplicationStatus = "shortlisted"
+	ApplicationStatusHired       ApplicationStatus = "hired"
+	ApplicationStatusRejected    ApplicationStatus = "rejected"
+	ApplicationStatusWithdrawn   ApplicationStatus = "withdrawn"
+	ApplicationStatusJobClosed   ApplicationStatus = "job_closed"
+)
+
+// IsUndecided reports whether the status is applied or shortlisted.
+func (s ApplicationStatus) IsUndecided() bool {
+	return s == ApplicationStatusApplied || s == ApplicationStatusShortlisted
+}
+
+// Application is a worker's request for a job. AgreedWage is set at the hire.
+type Application struct {
+	ID         uuid.UUID
+	JobID      uuid.UUID
+	WorkerID   uuid.UUID
+	Status     ApplicationStatus
+	AgreedWage *int
+	CreatedAt  time.Time
+}
+
+// ApplicationListing is an application with its job, as the worker sees it.
+type ApplicationListing struct {
+	Application
+	Job JobListing
+}
+
+// Engagement returns the site details, or nil unless the worker is hired.
+func (a ApplicationListing) Engagement() *Engagement {
+	if a.Status != ApplicationStatusHired {
+		return nil
+	}
+	return NewEngagement(a.Job.Job, a.AgreedWage)
+}
