@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { startConnectivityMonitor } from '../offline/connectivity';
 import { SessionProvider } from '../session/SessionProvider';
 import { readSession, type Session } from '../session/storedSession';
+import { BackgroundSync } from '../sync/BackgroundSync';
 import { useServices } from './ServicesContext';
 
 /** Renders children once the session, its cache and its outbox have been read from the device. */
@@ -16,5 +17,10 @@ export function DataProvider({ children }: { children: ReactNode }) {
   }, [sessionStorage]);
 
   if (initialSession === undefined) return null;
-  return <SessionProvider initialSession={initialSession}>{children}</SessionProvider>;
+  return (
+    <SessionProvider initialSession={initialSession}>
+      {children}
+      <BackgroundSync />
+    </SessionProvider>
+  );
 }

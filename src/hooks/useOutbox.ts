@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { useOutbox } from '../contexts/OutboxContext';
+import { useToast } from '../contexts/ToastContext';
 import type { Command } from '../offline/outbox/commands';
 import type { OutboxItem } from '../offline/outbox/Outbox';
 
@@ -22,15 +23,20 @@ export function useUnsentCount(): number {
   return useOutboxSelector((items) => items.filter(({ dropCause }) => !dropCause).length);
 }
 
-/** Returns a function that resolves to whether `command` was stored. */
+/** Returns a function that resolves to whether `command` was stored, and shows a toast if not. */
 export function useEnqueue(): (command: Command) => Promise<boolean> {
   const outbox = useOutbox();
+  const { showErrorToast } = useToast();
   return useCallback(
-    (command) =>
-      outbox.enqueue(command).then(
-        () => true,
-        () => false,
-      ),
-    [outbox],
+    async (command) => {
+      try {
+        await outbox.enqueue(command);
+        return true;
+      } catch (error) {
+        showErrorToast(error);
+        return false;
+      }
+    },
+    [outbox, showErrorToast],
   );
 }

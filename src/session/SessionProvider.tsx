@@ -6,6 +6,7 @@ import { ApiContext } from '../contexts/ApiContext';
 import { OutboxContext } from '../contexts/OutboxContext';
 import { useServices } from '../contexts/ServicesContext';
 import { SessionContext, type SessionState } from '../contexts/SessionContext';
+import { useToast } from '../contexts/ToastContext';
 import { getOutboxKeyPrefix } from '../offline/outbox/OutboxStore';
 import { removeKeysWithPrefix } from '../offline/userStorage';
 import { writeSession, type Session } from './storedSession';
@@ -20,6 +21,7 @@ interface SessionProviderProps {
 /** Provides the session and its scope. Children are remounted when the user changes. */
 export function SessionProvider({ initialSession, children }: SessionProviderProps) {
   const { sessionStorage } = useServices();
+  const { showErrorToast } = useToast();
   const [session, setSession] = useState(initialSession);
   const [isSuspended, setIsSuspended] = useState(false);
 
@@ -30,11 +32,14 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
   }, [sessionStorage]);
 
   const handleError = useCallback(
-    ({ code }: ApiError) => {
-      if (code === 'session_expired') void discardSession();
-      if (code === 'account_suspended') setIsSuspended(true);
+    (error: ApiError) => {
+      if (error.code === 'account_suspended') setIsSuspended(true);
+      if (error.code === 'session_expired') {
+        showErrorToast(error);
+        void discardSession();
+      }
     },
-    [discardSession],
+    [discardSession, showErrorToast],
   );
 
   const scope = useSessionScope(session, handleError);

@@ -1,0 +1,31 @@
+import type { TFunction } from 'i18next';
+
+import type { Command } from './commands';
+import type { StoredItem } from './OutboxStore';
+
+interface DropDescription {
+  /** What did not happen. */
+  title: string;
+  /** The job or the person that the command was about. */
+  subject?: string;
+  cause: string;
+}
+
+function describeCommand(command: Command, t: TFunction): Omit<DropDescription, 'cause'> {
+  switch (command.type) {
+    case 'apply':
+    case 'withdraw':
+    case 'reply':
+      return { title: t(`offline.dropped.${command.type}`), subject: command.job.title };
+    case 'report':
+      return { title: t('offline.dropped.report'), subject: command.targetName };
+    default:
+      return { title: t('offline.dropped.diary') };
+  }
+}
+
+export function describeDrop({ command, dropCause }: StoredItem, t: TFunction): DropDescription {
+  // A newer server can send a code that this version has no text for.
+  const cause = t([`errors.${dropCause ?? 'unknown'}`, 'errors.unknown']);
+  return { ...describeCommand(command, t), cause };
+}
