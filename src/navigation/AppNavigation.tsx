@@ -1,0 +1,18 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { colors } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+export function AppNavigation() {
+  return (
+    <NavigationContainer theme={theme} onReady={hideSplashScreen}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
