@@ -19,53 +19,47 @@ const (
 	armyPincodeStart = "9"
 )
 
-// Directory is India Post's All India Pincode Directory, cleaned and ready to store.
-type Directory struct {
-	Localities []model.IndexedLocality
-	Summary    DirectorySummary
+// directorySummary counts the rows that readDirectory read, repaired and skipped.
+type directorySummary struct {
+	rowCount int
+
+	swappedCount   int
+	estimatedCount int
+	stateFillCount int
+
+	nonLocalityCount int
+	duplicateCount   int
+	unlocatedCount   int
 }
 
-// DirectorySummary counts the rows that ReadDirectory read, repaired and skipped.
-type DirectorySummary struct {
-	RowCount int
-
-	SwappedCount   int
-	EstimatedCount int
-	StateFillCount int
-
-	NonLocalityCount int
-	DuplicateCount   int
-	UnlocatedCount   int
-}
-
-// ReadDirectory parses and repairs the directory in CSV format.
-func ReadDirectory(file io.Reader) (Directory, error) {
-	var summary DirectorySummary
+// readDirectory parses and repairs India Post's All India Pincode Directory in CSV format.
+func readDirectory(file io.Reader) ([]model.IndexedLocality, directorySummary, error) {
+	var summary directorySummary
 	var offices []*postOffice
 	err := readTable(file, directoryColumns, func(values []string) error {
 		office, err := parsePostOffice(values)
 		if err != nil {
 			return err
 		}
-		summary.RowCount++
+		summary.rowCount++
 		if office.isFacility || strings.HasPrefix(office.Pincode, armyPincodeStart) || buildSpelling(office.Name) == "" {
-			summary.NonLocalityCount++
+			summary.nonLocalityCount++
 		} else {
 			offices = append(offices, &office)
 		}
 		return nil
 	})
 	if err != nil {
-		return Directory{}, err
+		return nil, summary, err
 	}
 
-	summary.StateFillCount = fillMissingStates(offices)
+	summary.stateFillCount = fillMissingStates(offices)
 	repairPositions(offices)
 	offices = removeUnusable(offices, &summary)
 	if len(offices) == 0 {
-		return Directory{}, errors.New("the file has no post office with a state and coordinates in India")
+		return nil, summary, errors.New("the file has no post office with a state and coordinates in India")
 	}
-	return Directory{Localities: indexPostOffices(offices), Summary: summary}, nil
+	return indexPostOffices(offices), summary, nil
 }
 
 // fillMissingStates copies the state and district from another office with the same PIN code.
@@ -82,22 +76,22 @@ func fillMissingStates(offices []*postOffice) (fillCount int) {
 	return fillCount
 }
 
-func removeUnusable(offices []*postOffice, summary *DirectorySummary) []*postOffice {
+func removeUnusable(offices []*postOffice, summary *directorySummary) []*postOffice {
 	var kept []*postOffice
 	seen := map[string]bool{}
 	for _, office := range offices {
 		identity := office.Pincode + buildSpelling(office.Name)
 		switch {
 		case !office.hasPosition || office.State == "":
-			summary.UnlocatedCount++
+			summary.unlocatedCount++
 			continue
 		case seen[identity]:
-			summary.DuplicateCount++
+			summary.duplicateCount++
 			continue
 		case office.isEstimated:
-			summary.EstimatedCount++
+			summary.estimatedCount++
 		case office.isSwapped:
-			summary.SwappedCount++
+			summary.swappedCount++
 		}
 		seen[identity] = true
 		kept = append(kept, office)
