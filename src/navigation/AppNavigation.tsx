@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import { OfflineBannerLayout } from '../components/offline/OfflineBanner';
 import { colors } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -12,7 +13,9 @@ const theme: Theme = {
 export function AppNavigation() {
   return (
     <NavigationContainer theme={theme} onReady={hideSplashScreen}>
-      <RootNavigator />
+      <OfflineBannerLayout>
+        <RootNavigator />
+      </OfflineBannerLayout>
     </NavigationContainer>
   );
 }

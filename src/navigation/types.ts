@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Employer } from '../api/types';
+
 export type TabParamList = {
   Jobs: undefined;
   MyJobs: { segment?: 'applied' | 'invitations' } | undefined;
@@ -17,7 +19,7 @@ export type RootStackParamList = {
   Suspended: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   JobDetail: { jobId: string };
-  Report: { targetType: 'job' | 'user'; targetId: string; targetName: string };
+  Report: { targetType: 'job' | 'user'; targetId: string; targetName: string; employer: Employer };
   Notifications: undefined;
   EditProfile: undefined;
   ChangeLocation: undefined;
