@@ -1,16 +1,22 @@
 package store
 
 import (
+	"context"
+	"database/sql"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"rozkaam/server/internal/model"
 )
 
-// visibleJobSQL is the condition on the table jobs under which a worker may see a job at all:
-// it is not removed and its employer is not suspended.
-const visibleJobSQL = `(jobs.status <> 'removed'
-	AND (SELECT status FROM users WHERE users.id = jobs.employer_id) = 'active')`
+// Conditions on the table jobs.
+const (
+	// unsuspendedEmployerSQL uses <>, because the planner assumes that = matches almost no row.
+	unsuspendedEmployerSQL = "(SELECT status FROM users WHERE users.id = jobs.employer_id) <> 'suspended'"
+	// visibleJobSQL holds for a job that may appear in a worker's lists.
+	visibleJobSQL = "(jobs.status <> 'removed' AND " + unsuspendedEmployerSQL + ")"
+)
 
 type jobListingRow struct {
 	model.Job
@@ -19,6 +25,21 @@ type jobListingRow struct {
 	HomeLat           float64
 	HomeLng           float64
 	ApplicationStatus *model.ApplicationStatus
+}
+
+// GetJobListing returns a visible job in any status. The job of a blocked employer is
+// model.ErrNotFound, unless the worker has applied to it or accepted its invitation.
+func (s *Store) GetJobListing(ctx context.Context, workerID, jobID uuid.UUID) (model.JobListing, error) {
+	db := s.db.WithContext(ctx)
+	err := db.Select("id").Where("id = ?", jobID).Where(visibleJobSQL).Where(`(
+		NOT EXISTS (SELECT FROM blocks WHERE worker_id = @worker AND employer_id = jobs.employer_id)
+		OR EXISTS (SELECT FROM applications WHERE worker_id = @worker AND job_id = jobs.id)
+		OR EXISTS (SELECT FROM invitations WHERE worker_id = @worker AND job_id = jobs.id AND status = 'accepted'))`,
+		sql.Named("worker", workerID)).Take(&model.Job{}).Error
+	if err != nil {
+		return model.JobListing{}, translateNotFound(err)
+	}
+	return loadJobListing(db, workerID, jobID)
 }
 
 // loadJobListings returns the jobs of jobIDs as workerID sees them, in one query. It does not

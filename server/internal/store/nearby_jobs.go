@@ -1,0 +1,74 @@
+package store
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+
+	"rozkaam/server/internal/model"
+)
+
+// ListNearbyJobs returns a page of the jobs of search by distance, then ID, without site details.
+func (s *Store) ListNearbyJobs(
+	ctx context.Context, search model.JobSearch, request model.PageRequest,
+) (model.Page[model.JobListing], error) {
+	query := newNearbyQuery(search, s.now())
+	if request.Cursor != "" {
+		cursor, err := decodeCursor[distanceCursor](request.Cursor)
+		if err != nil {
+			return model.Page[model.JobListing]{}, err
+		}
+		query.startAfter(cursor)
+	}
+	rows, err := s.pool.Query(ctx, `
+		SELECT job.id, job.employer_id, employers.name, employers.verified, job.title, job.trade,
+			job.description, job.daily_wage, job.lat, job.lng, job.locality, job.start_date,
+			job.duration_days, job.created_at, job.distance_km,
+			(SELECT status FROM applications WHERE job_id = job.id AND worker_id = @worker)
+		FROM (`+query.buildNearestSQL(request.Limit+1)+`) job
+		JOIN employers ON employers.id = job.employer_id
+		ORDER BY job.distance_km, job.id`, query.args)
+	if err != nil {
+		return model.Page[model.JobListing]{}, err
+	}
+	jobs, err := pgx.AppendRows(make([]model.JobListing, 0, request.Limit+1), rows, scanNearbyJob)
+	if err != nil {
+		return model.Page[model.JobListing]{}, err
+	}
+	return buildPage(jobs, request.Limit, func(job model.JobListing) distanceCursor {
+		return distanceCursor{DistanceKm: job.DistanceKm, ID: job.ID}
+	})
+}
+
+// scanNearbyJob scans IDs as arrays, because uuid.UUID would be formatted and parsed as text.
+func scanNearbyJob(row pgx.CollectableRow) (model.JobListing, error) {
+	var job model.JobListing
+	err := row.Scan(
+		(*[16]byte)(&job.ID), (*[16]byte)(&job.EmployerID), &job.Employer.Name, &job.Employer.Verified,
+		&job.Title, (*string)(&job.Trade), &job.Description, &job.DailyWage, &job.Lat, &job.Lng, &job.Locality,
+		&job.StartDate, &job.DurationDays, &job.CreatedAt, &job.DistanceKm, &job.ApplicationStatus,
+	)
+	job.Employer.ID = job.EmployerID
+	job.Status = model.JobStatusOpen
+	return job, err
+}
+
+// CountNearbyJobs returns the number of jobs of search, up to maxCount.
+func (s *Store) CountNearbyJobs(ctx context.Context, search model.JobSearch, maxCount int) (int, error) {
+	query := newNearbyQuery(search, s.now())
+	var count int
+	err := s.pool.QueryRow(ctx, "SELECT count(*) FROM ("+query.buildCandidatesSQL(maxCount)+") job", query.args).Scan(&count)
+	return count, err
+}
+
+// SampleWages summarises the wages of the sampleSize nearest jobs of search.
+func (s *Store) SampleWages(ctx context.Context, search model.JobSearch, sampleSize int) (model.WageSample, error) {
+	query := newNearbyQuery(search, s.now())
+	var sample model.WageSample
+	err := s.pool.QueryRow(ctx, `
+		SELECT coalesce(round(percentile_cont(0.5) WITHIN GROUP (ORDER BY daily_wage)::numeric), 0)::int,
+			count(*), count(DISTINCT employer_id)
+		FROM (`+query.buildNearestSQL(sampleSize)+`) job`, query.args,
+	).Scan(&sample.MedianWage, &sample.JobCount, &sample.EmployerCount)
+	return sample, err
+}

@@ -1,0 +1,109 @@
+package store
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"rozkaam/server/internal/model"
+)
+
+// The nearby-jobs query returns the first N jobs by haversine distance and ID, and reads about N
+// rows instead of every row in the radius. GiST orders only by planar distance, so it has two phases:
+//
+//  1. Take any N matching jobs by planar nearest neighbour. The largest haversine distance among
+//     them is an upper bound on the distance of the true Nth result.
+//  2. Sort the matching jobs within that bound by haversine distance and ID.
+//
+// These details keep the plan on the indexes jobs_open_location and jobs_open_trade_location:
+//
+//   - The box condition stops a nearest-neighbour scan at the radius.
+//   - status = 'open' is a literal, because the indexes are partial.
+//   - A filter is in the SQL only when it is given. "$1 = '' OR trade = $1" has no usable generic plan.
+//   - N is a literal, so that PostgreSQL can reuse one generic plan.
+//   - Phase 1 orders by <-> alone. A second sort key loses the index order.
+
+// radiusToleranceKm keeps the radius inclusive in spite of floating-point rounding.
+const radiusToleranceKm = 1e-9
+
+// distanceSQL is the haversine formula in its asin form. The acos form fails on identical points.
+const distanceSQL = `(2 * 6371.0::float8 * asin(sqrt(
+	sin(radians(jobs.lat - @lat::float8) / 2) ^ 2 +
+	cos(radians(@lat)) * cos(radians(jobs.lat)) * sin(radians(jobs.lng - @lng::float8) / 2) ^ 2)))`
+
+// distanceCursor is the position of a job in the order of the nearby-jobs query.
+type distanceCursor struct {
+	DistanceKm float64   `json:"d"`
+	ID         uuid.UUID `json:"i"`
+}
+
+type nearbyQuery struct {
+	// filterSQL is the condition that both phases apply.
+	filterSQL string
+	args      pgx.NamedArgs
+}
+
+func newNearbyQuery(search model.JobSearch, now time.Time) *nearbyQuery {
+	latDegreesPerKm, lngDegreesPerKm := search.Origin.DegreesPerKm(search.RadiusKm)
+	query := &nearbyQuery{
+		filterSQL: `jobs.status = 'open' AND jobs.last_date >= @today::date
+			AND jobs.employer_id <> ALL (ARRAY(SELECT employer_id FROM blocks WHERE worker_id = @worker::uuid))
+			AND ` + unsuspendedEmployerSQL,
+		args: pgx.NamedArgs{
+			"worker":     [16]byte(search.WorkerID),
+			"today":      model.IndiaDate(now),
+			"lat":        search.Origin.Lat,
+			"lng":        search.Origin.Lng,
+			"radius":     search.RadiusKm + radiusToleranceKm,
+			"lat_per_km": latDegreesPerKm,
+			"lng_per_km": lngDegreesPerKm,
+		},
+	}
+	if search.Trade != "" {
+		query.filterSQL += " AND jobs.trade = @trade::text"
+		query.args["trade"] = string(search.Trade)
+	}
+	if search.MinWage > 0 {
+		query.filterSQL += " AND jobs.daily_wage >= @min_wage::int"
+		query.args["min_wage"] = search.MinWage
+	}
+	return query
+}
+
+func (q *nearbyQuery) startAfter(cursor distanceCursor) {
+	q.filterSQL += " AND (" + distanceSQL + ", jobs.id) > (@after_km::float8, @after_id::uuid)"
+	q.args["after_km"] = cursor.DistanceKm
+	q.args["after_id"] = [16]byte(cursor.ID)
+}
+
+// buildCandidatesSQL is phase 1. It selects the distance_km of up to rowCount matching jobs.
+func (q *nearbyQuery) buildCandidatesSQL(rowCount int) string {
+	return fmt.Sprintf(`
+		SELECT %s AS distance_km FROM jobs
+		WHERE %s AND %s
+		ORDER BY point(jobs.lng, jobs.lat) <-> point(@lng, @lat) LIMIT %d`,
+		distanceSQL, buildWithinSQL("@radius::float8"), q.filterSQL, rowCount)
+}
+
+// buildNearestSQL is both phases. It selects the first rowCount rows of jobs, with distance_km.
+func (q *nearbyQuery) buildNearestSQL(rowCount int) string {
+	return fmt.Sprintf(`
+		WITH bound AS MATERIALIZED (
+			SELECT CASE WHEN count(*) = %[1]d THEN max(distance_km) ELSE @radius END AS km
+			FROM (%[2]s) candidates
+		)
+		SELECT jobs.*, %[3]s AS distance_km FROM jobs
+		WHERE %[4]s AND %[5]s
+		ORDER BY distance_km, jobs.id LIMIT %[1]d`,
+		rowCount, q.buildCandidatesSQL(rowCount), distanceSQL, buildWithinSQL("(SELECT km FROM bound)"), q.filterSQL)
+}
+
+// buildWithinSQL is the condition that a job is at most kmSQL away: an indexed box, then the circle.
+func buildWithinSQL(kmSQL string) string {
+	return fmt.Sprintf(`point(jobs.lng, jobs.lat) <@ box(
+			point(@lng - @lng_per_km::float8 * %[1]s, @lat - @lat_per_km::float8 * %[1]s),
+			point(@lng + @lng_per_km * %[1]s, @lat + @lat_per_km * %[1]s))
+		AND %[2]s <= %[1]s`, kmSQL, distanceSQL)
+}
