@@ -31,3 +31,17 @@ type Notification struct {
 	CreatedAt time.Time
 	ReadAt    *time.Time
 }
+
+// NotificationRetention is the age at which a notification is purged.
+const NotificationRetention = 30 * 24 * time.Hour
+
+// NotificationListing is a Notification with what the list shows of its job or report. The job's
+// fields are zero when JobID is nil.
+type NotificationListing struct {
+	Notification
+	JobTitle     string
+	JobTrade     Trade
+	JobDailyWage int
+	EmployerName string
+	ReportStatus *string
+}

@@ -9,6 +9,7 @@ CREATE TABLE notifications (
     read_at    timestamptz
 );
 CREATE INDEX notifications_user ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_created_at ON notifications (created_at);
 
 CREATE TABLE device_tokens (
     token      text PRIMARY KEY,
