@@ -1,0 +1,7 @@
+{{define "title"}}{{.Text.noAccountTitle}}{{end}}
+{{define "description"}}{{.Text.noAccountIntro}}{{end}}
+
+{{define "content"}}
+<p>{{.Text.noAccountIntro}}</p>
+{{template "contact" .}}
+{{end}}
