@@ -40,7 +40,7 @@ func (s *Server) SignIn(phone string) Worker {
 	s.T.Helper()
 	session, err := s.Store.CreateSession(s.T.Context(), phone, nil)
 	require.NoError(s.T, err)
-	token, err := auth.SignToken(tokenSecret, session)
+	token, err := auth.SignToken([]byte(s.Options.Config.SessionSecret), session)
 	require.NoError(s.T, err)
 	return Worker{Client: s.NewClient(token), ID: session.UserID, SessionID: session.ID, Phone: phone}
 }

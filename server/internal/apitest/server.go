@@ -3,6 +3,7 @@
 package apitest
 
 import (
+	"crypto/rand"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -12,37 +13,31 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"rozkaam/server/dev/fakes"
-	"rozkaam/server/internal/api"
-	"rozkaam/server/internal/auth"
+	"rozkaam/server/internal/app"
+	"rozkaam/server/internal/config"
 	"rozkaam/server/internal/store"
 	"rozkaam/server/internal/store/storetest"
 )
 
-var tokenSecret = []byte("token-secret-for-tests-0123456789")
-
-// Server is the API of one test.
+// Server is the API of one test. Its background work does not run unless the test calls App.Serve.
 type Server struct {
-	T           testing.TB
+	T       testing.TB
+	App     *app.App
+	Handler http.Handler
+	// Options holds the arguments from which App was built.
+	Options     app.Options
 	Store       *store.Store
 	DatabaseURL string
 	Clock       *Clock
 	Logs        *LogBuffer
 	SMS         *fakes.SMSGateway
-	Handler     http.Handler
 
 	builders
 	database
 }
 
-// Settings holds the arguments from which NewServer builds the API.
-type Settings struct {
-	Dependencies api.Dependencies
-	Router       api.RouterOptions
-	Auth         auth.Config
-}
-
-// Option changes the Settings of NewServer.
-type Option func(*Settings)
+// Option changes the configuration or the providers of NewServer.
+type Option func(*app.Options)
 
 // NewServer returns an API on a new database, with its clock stopped at StartTime.
 func NewServer(t testing.TB, options ...Option) *Server {
@@ -59,30 +54,46 @@ func NewServer(t testing.TB, options ...Option) *Server {
 			t.Log("server log:\n" + s.Logs.String())
 		}
 	})
-	logger := slog.New(slog.NewTextHandler(s.Logs, &slog.HandlerOptions{Level: slog.LevelDebug}))
-	s.Store = storetest.Open(t, store.Config{
-		DatabaseURL: s.DatabaseURL, PhoneHashKey: []byte("phone-hash-key-for-tests-0123456789"), Logger: logger, Now: s.Clock.Now,
-	})
+	s.Options = app.Options{
+		Config:     newConfig(s.DatabaseURL),
+		Providers:  app.Providers{SMS: s.SMS},
+		BcryptCost: bcrypt.MinCost,
+		Logger:     slog.New(slog.NewTextHandler(s.Logs, &slog.HandlerOptions{Level: slog.LevelDebug})),
+		Now:        s.Clock.Now,
+	}
+	for _, option := range options {
+		option(&s.Options)
+	}
+
+	var err error
+	s.Store, err = app.OpenStore(t.Context(), s.Options.Config, s.Options.Logger, s.Options.Now)
+	require.NoError(t, err)
+	t.Cleanup(s.Store.Close)
 	s.openDatabase()
 
-	settings := Settings{
-		Auth: auth.Config{
-			Store: s.Store, SMS: s.SMS, TokenSecret: tokenSecret, BcryptCost: bcrypt.MinCost,
-			DailySMSLimit: 10_000, Logger: logger, Now: s.Clock.Now,
-		},
-		Dependencies: api.Dependencies{
-			Store: s.Store, Logger: logger, Now: s.Clock.Now, PublicBaseURL: "https://rozkaam.example",
-			SupportPhone: "+919000000000", SupportEmail: "support@rozkaam.example",
-		},
-	}
-	settings.Dependencies.Auth = auth.NewService(settings.Auth)
-	for _, option := range options {
-		option(&settings)
-	}
-	var err error
-	s.Handler, err = api.NewRouter(settings.Dependencies, settings.Router)
+	s.Options.Store = s.Store
+	s.App, err = app.New(s.Options)
 	require.NoError(t, err)
+	s.Handler = s.App.Handler
 	return s
+}
+
+func newConfig(databaseURL string) config.Server {
+	return config.Server{
+		Database: config.Database{URL: databaseURL, MaxConnections: storetest.MaxConnections},
+		// Nothing connects to Redis before App.Serve. A test that calls it sets a real URL.
+		RedisURL:            "redis://redis.invalid",
+		QueuePrefix:         "test-" + rand.Text(),
+		HTTPAddr:            "127.0.0.1:0",
+		MetricsAddr:         "127.0.0.1:0",
+		PublicBaseURL:       "https://rozkaam.example",
+		SessionSecret:       "session-secret-for-tests-0123456789",
+		PhoneHashSecret:     "phone-hash-secret-for-tests-0123456789",
+		SMSDailyLimit:       10_000,
+		SMSHourlyLimitPerIP: 300,
+		SupportPhone:        "+919000000000",
+		SupportEmail:        "support@rozkaam.example",
+	}
 }
 
 // Listen serves the API on a loopback port until the test ends, and returns its base URL.

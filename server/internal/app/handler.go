@@ -11,13 +11,14 @@ import (
 func (app *App) buildHandler() (http.Handler, error) {
 	options, settings := app.options, app.options.Config
 	authService := auth.NewService(auth.Config{
-		Store:         options.Store,
-		SMS:           options.Providers.SMS,
-		TokenSecret:   []byte(settings.SessionSecret),
-		BcryptCost:    options.BcryptCost,
-		DailySMSLimit: settings.SMSDailyLimit,
-		Logger:        options.Logger,
-		Now:           options.Now,
+		Store:               options.Store,
+		SMS:                 options.Providers.SMS,
+		TokenSecret:         []byte(settings.SessionSecret),
+		BcryptCost:          options.BcryptCost,
+		DailySMSLimit:       settings.SMSDailyLimit,
+		HourlySMSLimitPerIP: settings.SMSHourlyLimitPerIP,
+		Logger:              options.Logger,
+		Now:                 options.Now,
 	})
 	liveHandler := &live.Handler{
 		Hub:                   app.hub,

@@ -11,7 +11,6 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"rozkaam/server/internal/model"
-	"rozkaam/server/internal/store"
 )
 
 const (
@@ -75,7 +74,7 @@ func (s *Service) sendCode(ctx context.Context, phone, code string, language mod
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), smsTimeout)
 	defer cancel()
 	if err := s.config.SMS.SendSignInCode(ctx, phone, code, language); err != nil {
-		s.config.Logger.ErrorContext(ctx, "SMS gateway failed", "error", store.DescribeError(err))
+		s.config.Logger.ErrorContext(ctx, "SMS gateway failed", "error", err)
 		return model.ErrSMSUnavailable
 	}
 	return nil

@@ -14,9 +14,7 @@ const (
 	day                  = 24 * time.Hour
 	hourlySendsPerNumber = 5
 	dailySendsPerNumber  = 10
-	// hourlySendsPerAddress is high because a carrier puts many subscribers behind one address.
-	hourlySendsPerAddress = 300
-	ipv6SubscriberBits    = 64
+	ipv6SubscriberBits   = 64
 )
 
 func (s *Service) buildSendLimits(phone, clientIP string) []model.RateLimit {
@@ -24,7 +22,7 @@ func (s *Service) buildSendLimits(phone, clientIP string) []model.RateLimit {
 		buildResendLimit(phone),
 		{Name: "sms_number_hour", Subject: phone, Limit: hourlySendsPerNumber, Window: time.Hour},
 		{Name: "sms_number_day", Subject: phone, Limit: dailySendsPerNumber, Window: day},
-		{Name: "sms_address_hour", Subject: getAddressSubject(clientIP), Limit: hourlySendsPerAddress, Window: time.Hour},
+		{Name: "sms_address_hour", Subject: getAddressSubject(clientIP), Limit: s.config.HourlySMSLimitPerIP, Window: time.Hour},
 		{Name: "sms_total_day", Limit: s.config.DailySMSLimit, Window: day},
 	}
 }

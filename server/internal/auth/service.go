@@ -16,6 +16,7 @@ import (
 // SMSGateway delivers sign-in codes.
 type SMSGateway interface {
 	// SendSignInCode sends code to phone, which is in E.164 format, in a message in language.
+	// The text of its error is logged, so it must hold no phone number, code or credential.
 	SendSignInCode(ctx context.Context, phone, code string, language model.Language) error
 }
 
@@ -28,8 +29,10 @@ type Config struct {
 	BcryptCost  int
 	// DailySMSLimit bounds the codes sent to all numbers together in 24 hours.
 	DailySMSLimit int
-	Logger        *slog.Logger
-	Now           func() time.Time
+	// HourlySMSLimitPerIP must allow for carriers, which put many subscribers behind one address.
+	HourlySMSLimitPerIP int
+	Logger              *slog.Logger
+	Now                 func() time.Time
 }
 
 // Service is the sign-in flow.
