@@ -12,7 +12,7 @@ const (
 	// maxDistancePenalty is subtracted from a match at townRadiusKm from the named town.
 	maxDistancePenalty = 0.1
 	// townFallbackScore lists the named town below the names that were found in it.
-	townFallbackScore = 0.8
+	townFallbackScore = 0.7
 	// minAreaSimilarity and minAreaWeight keep a word such as "Nagar" or "Bagh" from being read as
 	// the name of a village.
 	minAreaSimilarity = 0.8
@@ -44,6 +44,7 @@ func searchQualifiedNames(ctx context.Context, database *store.Store, readings [
 			return nil, err
 		}
 		for _, found := range scoreMatches(matches, reading.name) {
+			found.score -= reading.penalty
 			if lookup.Near != nil {
 				distanceKm := town.DistanceKm(found.Position)
 				found.score -= maxDistancePenalty * distanceKm / townRadiusKm

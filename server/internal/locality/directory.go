@@ -12,6 +12,8 @@ import (
 
 const (
 	subOfficeWeight = 0.02
+	// deliveryWeight ranks the office that a PIN code is named after above its other offices.
+	deliveryWeight = 0.005
 	// maxDensityWeight is added in full where a grid cell of about 11 km has urbanOfficeCount sub
 	// offices, because most workers search for a neighbourhood of a city.
 	maxDensityWeight = 0.06
@@ -112,6 +114,9 @@ func indexPostOffices(offices []*postOffice) []model.IndexedLocality {
 		weight := maxDensityWeight * min(1, float64(subOfficeCounts[getGridCell(office)])/urbanOfficeCount)
 		if !office.isBranch {
 			weight += subOfficeWeight
+		}
+		if office.isDelivery {
+			weight += deliveryWeight
 		}
 		localities[index] = model.IndexedLocality{
 			Locality:  office.Locality,

@@ -11,21 +11,21 @@ import (
 // it, unless the office has that name.
 const pincodeScore = 0.7
 
-// searchPincode finds the offices whose PIN code starts with digits. When there are none, as
-// before the directory is imported, it finds the main towns of the PIN code's sorting district.
+// searchPincode finds the offices whose PIN code starts with digits. When there are none, it drops
+// final digits, down to the sorting district, whose main towns are built in.
 func searchPincode(
 	ctx context.Context, database *store.Store, digits string, name model.LocalityTerm,
 ) ([]candidate, error) {
-	if len(digits) < sortingDistrictLength || len(digits) > pincodeLength {
+	if len(digits) > pincodeLength {
 		return nil, nil
 	}
-	matches, err := database.FindLocalityMatches(ctx, model.LocalityLookup{Prefix: pincodeKeyPrefix + digits})
-	if err == nil && len(matches) == 0 {
-		matches, err = database.FindLocalityMatches(ctx,
-			model.LocalityLookup{Keys: []string{pincodeKeyPrefix + digits[:sortingDistrictLength]}})
-	}
-	if err != nil {
-		return nil, err
+	var matches []model.LocalityMatch
+	for length := len(digits); length >= sortingDistrictLength && len(matches) == 0; length-- {
+		var err error
+		matches, err = database.FindLocalityMatches(ctx, model.LocalityLookup{Prefix: pincodeKeyPrefix + digits[:length]})
+		if err != nil {
+			return nil, err
+		}
 	}
 
 	candidates := make([]candidate, len(matches))

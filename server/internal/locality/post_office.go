@@ -10,7 +10,7 @@ import (
 )
 
 var directoryColumns = []string{
-	"officename", "pincode", "officetype", "district", "statename", "latitude", "longitude",
+	"officename", "pincode", "officetype", "delivery", "district", "statename", "latitude", "longitude",
 }
 
 var (
@@ -23,6 +23,7 @@ var (
 type postOffice struct {
 	model.Locality
 	isBranch    bool
+	isDelivery  bool
 	isFacility  bool
 	hasPosition bool
 	// isSwapped is set when the row had its latitude and longitude in each other's column.
@@ -33,8 +34,8 @@ type postOffice struct {
 // parsePostOffice reads the values of directoryColumns. The directory writes NA for an unknown
 // value. Coordinates that are malformed or outside India leave hasPosition unset.
 func parsePostOffice(values []string) (postOffice, error) {
-	officeName, pincode, officeType := values[0], values[1], values[2]
-	district, stateName, latitude, longitude := values[3], values[4], values[5], values[6]
+	officeName, pincode, officeType, delivery := values[0], values[1], values[2], values[3]
+	district, stateName, latitude, longitude := values[4], values[5], values[6], values[7]
 
 	if strings.ContainsAny(officeName+district, "\x00\ufffd") {
 		return postOffice{}, fmt.Errorf("officename %q or district %q is not UTF-8 text", officeName, district)
@@ -46,6 +47,7 @@ func parsePostOffice(values []string) (postOffice, error) {
 			State:   statesBySpelling[buildSpelling(stateName)],
 		},
 		isBranch:   buildSpelling(officeType) == "bo",
+		isDelivery: buildSpelling(delivery) == "delivery",
 		isFacility: facilityPattern.MatchString(officeName),
 	}
 	if !pincodePattern.MatchString(office.Pincode) {
@@ -55,7 +57,7 @@ func parsePostOffice(values []string) (postOffice, error) {
 		return postOffice{}, fmt.Errorf("statename %q is not a state or union territory", stateName)
 	}
 	if !isUnknown(district) {
-		office.District = cleanDistrictName(district)
+		office.District = cleanDistrictName(district, office.State)
 	}
 
 	lat, lng := parseDegrees(latitude), parseDegrees(longitude)

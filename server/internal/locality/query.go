@@ -12,6 +12,7 @@ const (
 	// sortingDistrictLength is the number of leading PIN code digits that name a sorting district.
 	sortingDistrictLength = 3
 	maxAreaWordCount      = 3
+	leadingAreaPenalty    = 0.15
 )
 
 // query is a parsed search text.
@@ -25,6 +26,8 @@ type query struct {
 type qualifiedName struct {
 	name model.LocalityTerm
 	area model.LocalityTerm
+	// penalty is subtracted from the scores of a less usual reading.
+	penalty float64
 }
 
 func parseQuery(text string) query {
@@ -47,12 +50,16 @@ func parseQuery(text string) query {
 func (q query) listQualifiedNames() []qualifiedName {
 	var readings []qualifiedName
 	for index := max(1, len(q.words)-maxAreaWordCount); index < len(q.words); index++ {
-		readings = append(readings,
-			qualifiedName{name: newTerm(q.words[:index], 0), area: newTerm(q.words[index:], 0)})
+		area := q.words[index:]
+		// "East Delhi" is searched as "Delhi".
+		for len(area) > 1 && isDirection(area[0]) {
+			area = area[1:]
+		}
+		readings = append(readings, qualifiedName{name: newTerm(q.words[:index], 0), area: newTerm(area, 0)})
 	}
 	if len(q.words) > 1 {
 		readings = append(readings,
-			qualifiedName{name: newTerm(q.words[1:], 0), area: newTerm(q.words[:1], 0)})
+			qualifiedName{name: newTerm(q.words[1:], 0), area: newTerm(q.words[:1], 0), penalty: leadingAreaPenalty})
 	}
 	return readings
 }

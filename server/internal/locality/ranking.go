@@ -8,8 +8,7 @@ import (
 )
 
 const (
-	maxResultCount = 10
-	minSimilarity  = 0.7
+	minSimilarity = 0.7
 	// duplicateDistanceKm is the distance within which two results with one name are one locality,
 	// such as a town and its post office.
 	duplicateDistanceKm = 10
@@ -31,8 +30,8 @@ func scoreMatches(matches []model.LocalityMatch, name model.LocalityTerm) []cand
 	return candidates
 }
 
-// selectBest returns the highest-scoring distinct localities.
-func selectBest(candidates []candidate) []model.Locality {
+// selectBest returns the maxResultCount highest-scoring distinct localities.
+func selectBest(candidates []candidate, maxResultCount int) []model.Locality {
 	slices.SortFunc(candidates, func(first, second candidate) int {
 		return cmp.Or(cmp.Compare(second.score, first.score), cmp.Compare(first.Name, second.Name),
 			cmp.Compare(first.Lat, second.Lat))

@@ -4,6 +4,7 @@ package locality
 
 import (
 	"context"
+	"slices"
 
 	"rozkaam/server/internal/model"
 	"rozkaam/server/internal/phonetic"
@@ -11,7 +12,10 @@ import (
 )
 
 const (
-	minSpellingLength = 2
+	maxNameResultCount = 10
+	// maxPincodeResultCount lets a worker who can only type digits choose among a PIN code's villages.
+	maxPincodeResultCount = 30
+	minSpellingLength     = 2
 	// Keys outside this range of lengths are not looked up with a typing error: shorter ones
 	// resemble too many names, and longer ones have too many variants.
 	minSimilarKeyLength = 3
@@ -28,18 +32,18 @@ func Search(ctx context.Context, database *store.Store, text string) ([]model.Lo
 	if err != nil {
 		return nil, err
 	}
-	if len(name.Spelling) >= minSpellingLength {
-		matches, err := database.FindLocalityMatches(ctx, buildNameLookup(name))
-		if err != nil {
-			return nil, err
-		}
-		inArea, err := searchQualifiedNames(ctx, database, parsed.listQualifiedNames())
-		if err != nil {
-			return nil, err
-		}
-		candidates = append(append(candidates, scoreMatches(matches, name)...), inArea...)
+	if len(name.Spelling) < minSpellingLength {
+		return selectBest(candidates, maxPincodeResultCount), nil
 	}
-	return selectBest(candidates), nil
+	matches, err := database.FindLocalityMatches(ctx, buildNameLookup(name))
+	if err != nil {
+		return nil, err
+	}
+	inArea, err := searchQualifiedNames(ctx, database, parsed.listQualifiedNames())
+	if err != nil {
+		return nil, err
+	}
+	return selectBest(slices.Concat(candidates, scoreMatches(matches, name), inArea), maxNameResultCount), nil
 }
 
 func buildNameLookup(name model.LocalityTerm) model.LocalityLookup {

@@ -65,7 +65,7 @@ func readTowns() ([]model.IndexedLocality, error) {
 		}
 		towns = append(towns, model.IndexedLocality{
 			Locality: model.Locality{
-				Name: name, District: cleanDistrictName(district), State: state,
+				Name: name, District: cleanDistrictName(district, state), State: state,
 				Position: model.Position{Lat: lat, Lng: lng},
 			},
 			Terms: terms,

@@ -2,6 +2,7 @@ package locality
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"rozkaam/server/internal/model"
@@ -35,4 +36,8 @@ func splitWords(text string) []string {
 // buildSpelling joins the words of text, so that spacing, case and punctuation do not matter.
 func buildSpelling(text string) string {
 	return strings.Join(splitWords(text), "")
+}
+
+func isDirection(word string) bool {
+	return slices.Contains([]string{"north", "south", "east", "west", "central"}, word)
 }

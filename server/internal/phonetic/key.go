@@ -9,6 +9,7 @@ import (
 const keyAlphabet = "bcdgijklmnprstu"
 
 var soundFolder = strings.NewReplacer(
+	"gunge", "ganj", "gunj", "ganj", "pore", "pur",
 	"chh", "c", "cch", "c", "ch", "c", "ce", "si", "ci", "si", "c", "k", "q", "k", "x", "ks",
 	"z", "j", "f", "p", "v", "b", "w", "b", "mb", "nb", "mp", "np", "e", "i", "y", "i", "o", "u",
 )

@@ -26,19 +26,16 @@ func (s *Store) FindLocalityMatches(ctx context.Context, lookup model.LocalityLo
 	arguments := pgx.NamedArgs{
 		"keys": lookup.Keys, "similar_keys": lookup.SimilarKeys, "prefix": lookup.Prefix, "state": lookup.State,
 	}
-	areaJoin := ""
-	if lookup.State != "" || lookup.Near != nil {
-		areaJoin = "JOIN localities ON id = locality_id"
-	}
+	areaFilter := ""
 	if lookup.State != "" {
-		areaJoin += " AND state = @state"
+		areaFilter += " AND state = @state"
 	}
 	if lookup.Near != nil {
 		latPerKm, lngPerKm := lookup.Near.DegreesPerKm(lookup.RadiusKm)
 		latExtent, lngExtent := latPerKm*lookup.RadiusKm, lngPerKm*lookup.RadiusKm
 		arguments["south"], arguments["north"] = lookup.Near.Lat-latExtent, lookup.Near.Lat+latExtent
 		arguments["west"], arguments["east"] = lookup.Near.Lng-lngExtent, lookup.Near.Lng+lngExtent
-		areaJoin += " AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east"
+		areaFilter += " AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east"
 	}
 
 	conditions := []string{"key = ANY(@keys)", "key = ANY(@similar_keys)"}
@@ -49,8 +46,8 @@ func (s *Store) FindLocalityMatches(ctx context.Context, lookup model.LocalityLo
 	var selections []string
 	for _, condition := range conditions {
 		selections = append(selections, fmt.Sprintf(`(
-			SELECT locality_id, key, spelling, weight FROM locality_terms %s
-			WHERE %s ORDER BY weight DESC, locality_id LIMIT %d)`, areaJoin, condition, maxLocalityMatchCount))
+			SELECT locality_id, key, spelling, weight FROM locality_terms WHERE %s
+			ORDER BY weight DESC, locality_id LIMIT %d)`, condition+areaFilter, maxLocalityMatchCount))
 	}
 
 	rows, err := s.pool.Query(ctx, `

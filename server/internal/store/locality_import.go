@@ -47,7 +47,9 @@ func copyLocalities(
 			locality.Lat, locality.Lng, locality.Estimated,
 		})
 		for _, term := range locality.Terms {
-			termRows = append(termRows, []any{id, term.Key, term.Spelling, term.Weight})
+			termRows = append(termRows, []any{
+				id, term.Key, term.Spelling, term.Weight, locality.State, locality.Lat, locality.Lng,
+			})
 		}
 	}
 	_, err := tx.CopyFrom(ctx, pgx.Identifier{"localities"},
@@ -57,6 +59,6 @@ func copyLocalities(
 		return err
 	}
 	_, err = tx.CopyFrom(ctx, pgx.Identifier{"locality_terms"},
-		[]string{"locality_id", "key", "spelling", "weight"}, pgx.CopyFromRows(termRows))
+		[]string{"locality_id", "key", "spelling", "weight", "state", "lat", "lng"}, pgx.CopyFromRows(termRows))
 	return err
 }
