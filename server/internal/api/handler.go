@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"time"
 
+	"rozkaam/server/internal/aadhaar"
 	"rozkaam/server/internal/api/contract"
 	"rozkaam/server/internal/auth"
 	"rozkaam/server/internal/store"
@@ -12,10 +13,11 @@ import (
 
 // Dependencies holds what the operations need.
 type Dependencies struct {
-	Store  *store.Store
-	Auth   *auth.Service
-	Logger *slog.Logger
-	Now    func() time.Time
+	Store   *store.Store
+	Auth    *auth.Service
+	Aadhaar *aadhaar.Service
+	Logger  *slog.Logger
+	Now     func() time.Time
 
 	// PublicBaseURL is the origin of invite links and public pages, without a trailing slash.
 	PublicBaseURL        string

@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"time"
 
+	"rozkaam/server/internal/aadhaar"
 	"rozkaam/server/internal/auth"
 	"rozkaam/server/internal/config"
 	"rozkaam/server/internal/live"
@@ -17,9 +18,10 @@ import (
 
 // Providers holds the outside services. All but SMS may be nil, which disables that feature.
 type Providers struct {
-	SMS  auth.SMSGateway
-	Push notify.PushSender
-	Mail notify.MailSender
+	SMS     auth.SMSGateway
+	Aadhaar aadhaar.Provider
+	Push    notify.PushSender
+	Mail    notify.MailSender
 }
 
 // Options holds the arguments of New. All are required.

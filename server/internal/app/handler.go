@@ -3,9 +3,11 @@ package app
 import (
 	"net/http"
 
+	"rozkaam/server/internal/aadhaar"
 	"rozkaam/server/internal/api"
 	"rozkaam/server/internal/auth"
 	"rozkaam/server/internal/live"
+	"rozkaam/server/internal/pages"
 )
 
 func (app *App) buildHandler() (http.Handler, error) {
@@ -29,20 +31,31 @@ func (app *App) buildHandler() (http.Handler, error) {
 		AuthenticationTimeout: live.AuthenticationTimeout,
 		PingInterval:          live.PingInterval,
 	}
-	routes := []api.Route{{Method: http.MethodGet, Path: "/live", Handler: liveHandler}}
+	pageRoutes := api.NewPageRoutes(pages.Config{
+		Store:                   options.Store,
+		Auth:                    authService,
+		Logger:                  options.Logger,
+		SupportPhone:            settings.SupportPhone,
+		SupportEmail:            settings.SupportEmail,
+		AndroidCertFingerprints: settings.AndroidCertFingerprints,
+		AppleTeamID:             settings.AppleTeamID,
+		AppStoreURL:             settings.AppStoreURL,
+	})
 
 	return api.NewRouter(api.Dependencies{
 		Store:                options.Store,
 		Auth:                 authService,
+		Aadhaar:              aadhaar.NewService(options.Store, options.Providers.Aadhaar, options.Logger),
 		Logger:               options.Logger,
 		Now:                  options.Now,
 		PublicBaseURL:        settings.PublicBaseURL,
 		SupportPhone:         settings.SupportPhone,
 		SupportEmail:         settings.SupportEmail,
 		ReferralRewardRupees: settings.ReferralRewardRupees,
+		AadhaarAvailable:     options.Providers.Aadhaar != nil,
 	}, api.RouterOptions{
 		TrustedProxies: settings.TrustedProxies,
-		Routes:         routes,
+		Routes:         append(pageRoutes, api.Route{Method: http.MethodGet, Path: "/live", Handler: liveHandler}),
 		ObserveRequest: app.metrics.ObserveRequest,
 	})
 }

@@ -51,10 +51,11 @@ func runServer(ctx context.Context) error {
 	}
 
 	sms, push := fakes.NewSMSGateway(logger), fakes.NewPushSender(logger)
+	aadhaar := fakes.NewAadhaarProvider(settings.Database.URL, logger)
 	application, err := app.New(app.Options{
 		Config:     settings,
 		Store:      database,
-		Providers:  app.Providers{SMS: sms, Push: push, Mail: fakes.MailSender{Logger: logger}},
+		Providers:  app.Providers{SMS: sms, Aadhaar: aadhaar, Push: push, Mail: fakes.MailSender{Logger: logger}},
 		BcryptCost: bcrypt.MinCost,
 		Logger:     logger,
 		Now:        time.Now,
@@ -62,7 +63,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	application.Handler = addDevRoutes(application.Handler, devRoutes{"/dev/sms": sms, "/dev/push": push})
+	application.Handler = addDevRoutes(application.Handler, devRoutes{"/dev/sms": sms, "/dev/aadhaar": aadhaar, "/dev/push": push})
 	listeners, err := application.Listen(ctx)
 	if err != nil {
 		return fmt.Errorf("%w\nStop the other program on this port, or set HTTP_ADDR", err)
