@@ -1,0 +1,62 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"rozkaam/server/internal/model"
+)
+
+// workerCursor is the position in a list in worker ID order. The zero value precedes every worker.
+type workerCursor struct {
+	WorkerID uuid.UUID `json:"w"`
+}
+
+// ListCandidates returns, in ID order, the workers of an open job's trade who live within
+// model.CandidateRadiusKm of it and accept its employer's invitations.
+func (s *Store) ListCandidates(
+	ctx context.Context, jobID uuid.UUID, request model.PageRequest,
+) (model.Page[uuid.UUID], error) {
+	db := s.db.WithContext(ctx)
+	after, err := decodeWorkerCursor(request.Cursor)
+	if err != nil {
+		return model.Page[uuid.UUID]{}, err
+	}
+	job, err := getPartnerJob(db, jobID)
+	if err != nil {
+		return model.Page[uuid.UUID]{}, err
+	}
+	if job.StatusAt(s.now()) != model.JobStatusOpen {
+		return model.Page[uuid.UUID]{}, model.ErrJobClosed
+	}
+
+	const radiusKm = model.CandidateRadiusKm
+	latPerKm, lngPerKm := model.Position{Lat: job.Lat, Lng: job.Lng}.DegreesPerKm(radiusKm)
+	var workerIDs []uuid.UUID
+	err = db.Raw(`
+		SELECT user_id FROM worker_profiles
+		WHERE trade = @trade AND user_id > @after
+			AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
+			AND 2 * asin(sqrt(sind((lat - @lat) / 2) ^ 2 + cosd(lat) * cosd(@lat) * sind((lng - @lng) / 2) ^ 2)) <= @radians
+			AND (SELECT status = 'active' AND NOT invitations_paused FROM users WHERE id = user_id)
+			AND NOT EXISTS (SELECT FROM blocks WHERE worker_id = user_id AND employer_id = @employer)
+		ORDER BY user_id LIMIT @limit`,
+		map[string]any{
+			"trade": job.Trade, "employer": job.EmployerID, "after": after.WorkerID, "limit": request.Limit + 1,
+			"lat": job.Lat, "lng": job.Lng, "radians": radiusKm / model.EarthRadiusKm,
+			"south": job.Lat - latPerKm*radiusKm, "north": job.Lat + latPerKm*radiusKm,
+			"west": job.Lng - lngPerKm*radiusKm, "east": job.Lng + lngPerKm*radiusKm,
+		}).Scan(&workerIDs).Error
+	if err != nil {
+		return model.Page[uuid.UUID]{}, err
+	}
+	return buildPage(workerIDs, request.Limit, func(id uuid.UUID) workerCursor { return workerCursor{WorkerID: id} })
+}
+
+func decodeWorkerCursor(text string) (workerCursor, error) {
+	if text == "" {
+		return workerCursor{}, nil
+	}
+	return decodeCursor[workerCursor](text)
+}

@@ -1,0 +1,61 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"rozkaam/server/internal/model"
+)
+
+// ListEmployerJobs returns an employer's jobs of every status, newest first.
+func (s *Store) ListEmployerJobs(
+	ctx context.Context, employerID uuid.UUID, request model.PageRequest,
+) (model.Page[model.Job], error) {
+	db := s.db.WithContext(ctx)
+	if err := checkEmployerExists(db, employerID); err != nil {
+		return model.Page[model.Job]{}, err
+	}
+	page, err := findPage(db.Where("employer_id = ?", employerID), request,
+		keyset{timeColumn: "created_at", idColumn: "id"},
+		func(job model.Job) timeCursor { return timeCursor{Time: job.CreatedAt, ID: job.ID} })
+	for index, job := range page.Items {
+		page.Items[index].Status = job.StatusAt(s.now())
+	}
+	return page, err
+}
+
+// UpdateJob edits, fills or closes a job on behalf of its employer.
+func (s *Store) UpdateJob(ctx context.Context, jobID uuid.UUID, update model.JobUpdate) (model.Job, error) {
+	var updated model.Job
+	err := s.transact(ctx, func(tx *gorm.DB) error {
+		job, err := getPartnerJob(tx, jobID, forUpdate)
+		if err != nil {
+			return err
+		}
+		if updated, err = job.WithUpdate(update, tx.NowFunc()); err != nil {
+			return err
+		}
+		return saveJobChange(tx, job, updated)
+	})
+	updated.Status = updated.StatusAt(s.now())
+	return updated, err
+}
+
+// getPartnerJob returns a job for an action of its employer, who must not be suspended.
+func getPartnerJob(tx *gorm.DB, jobID uuid.UUID, locks ...clause.Expression) (model.Job, error) {
+	job, err := getStoredJob(tx, jobID, locks...)
+	if err != nil {
+		return model.Job{}, err
+	}
+	return job, checkEmployerActive(tx, job.EmployerID)
+}
+
+// getStoredJob returns a job of any status, or model.ErrNotFound. It takes the lock, if one is given.
+func getStoredJob(tx *gorm.DB, jobID uuid.UUID, locks ...clause.Expression) (model.Job, error) {
+	var job model.Job
+	err := tx.Clauses(locks...).Take(&job, "id = ?", jobID).Error
+	return job, translateNotFound(err)
+}
