@@ -4,8 +4,8 @@ package locality
 // that the data sets and workers use for it.
 var stateAliases = map[string][]string{
 	"Andaman and Nicobar Islands": {"Andaman & Nicobar Islands", "अंडमान"},
-	"Andhra Pradesh":              {"AP", "आंध्र प्रदेश"},
-	"Arunachal Pradesh":           {"अरुणाचल प्रदेश"},
+	"Andhra Pradesh":              {"AP", "Andhra", "आंध्र प्रदेश"},
+	"Arunachal Pradesh":           {"Arunachal", "अरुणाचल प्रदेश"},
 	"Assam":                       {"असम"},
 	"Bihar":                       {"बिहार"},
 	"Chandigarh":                  {"चंडीगढ़"},
@@ -17,8 +17,8 @@ var stateAliases = map[string][]string{
 	"Goa":               {"गोवा"},
 	"Gujarat":           {"Gujrat", "गुजरात"},
 	"Haryana":           {"हरियाणा"},
-	"Himachal Pradesh":  {"HP", "हिमाचल प्रदेश"},
-	"Jammu and Kashmir": {"Jammu & Kashmir", "जम्मू और कश्मीर"},
+	"Himachal Pradesh":  {"HP", "Himachal", "हिमाचल", "हिमाचल प्रदेश"},
+	"Jammu and Kashmir": {"Kashmir", "Jammu & Kashmir", "जम्मू और कश्मीर"},
 	"Jharkhand":         {"झारखंड"},
 	"Karnataka":         {"कर्नाटक"},
 	"Kerala":            {"केरल"},

@@ -14,6 +14,8 @@ import (
 
 const (
 	localityColumns = "name, district, state, pincode, lat, lng"
+	// In prefixCondition, "~" sorts after every character of a key.
+	prefixCondition = "key >= @prefix AND key < @prefix || '~'"
 	// maxLocalityMatchCount bounds the matches of each part of a model.LocalityLookup.
 	maxLocalityMatchCount = 40
 	// maxNearestLocalityKm is the distance beyond which a locality does not describe a position.
@@ -39,9 +41,11 @@ func (s *Store) FindLocalityMatches(ctx context.Context, lookup model.LocalityLo
 	}
 
 	conditions := []string{"key = ANY(@keys)", "key = ANY(@similar_keys)"}
-	if lookup.Prefix != "" {
-		// "~" sorts after every character of a key.
-		conditions = append(conditions, "key >= @prefix AND key < @prefix || '~'")
+	if len(lookup.Prefix) == 1 {
+		// One letter can start a tenth of all keys, so it reads the partial index of prominent terms.
+		conditions = append(conditions, prefixCondition+" AND weight >= 0.06")
+	} else if lookup.Prefix != "" {
+		conditions = append(conditions, prefixCondition)
 	}
 	var selections []string
 	for _, condition := range conditions {

@@ -28,6 +28,8 @@ CREATE TABLE locality_terms (
 );
 CREATE INDEX locality_terms_key ON locality_terms (key)
     INCLUDE (weight, locality_id, lat, lng, state, spelling);
+CREATE INDEX locality_terms_prominent_key ON locality_terms (key)
+    INCLUDE (weight, locality_id, lat, lng, state, spelling) WHERE weight >= 0.06;
 CREATE INDEX locality_terms_locality ON locality_terms (locality_id);
 
 -- +goose Down
