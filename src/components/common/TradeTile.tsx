@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Trade } from '../../api/types';
 import { radius, sizes, tradeImages, tradeTints } from '../../theme';
@@ -8,15 +8,16 @@ const PICTURE_RATIO = 0.78;
 interface TradeTileProps {
   trade: Trade;
   size?: keyof typeof sizes.tile;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function TradeTile({ trade, size = 'md' }: TradeTileProps) {
+export function TradeTile({ trade, size = 'md', style }: TradeTileProps) {
   const side = sizes.tile[size];
   const pictureSide = Math.round(side * PICTURE_RATIO);
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: side, height: side, backgroundColor: tradeTints[trade] }]}
+      style={[styles.tile, { width: side, height: side, backgroundColor: tradeTints[trade] }, style]}
     >
       <Image
         source={tradeImages[trade]}

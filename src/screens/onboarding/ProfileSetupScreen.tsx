@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { SETUP_STEPS, type SetupParamList } from '../../components/onboarding/SetupStep';
+import { useInviteCode } from '../../contexts/InviteCodeContext';
+import { useProfileDraft, type ProfileDraft } from '../../hooks/useProfileDraft';
+import { ExperienceStep } from './setup/ExperienceStep';
+import { LocationStep } from './setup/LocationStep';
+import { NameStep } from './setup/NameStep';
+import { TradeStep } from './setup/TradeStep';
+
+const Stack = createNativeStackNavigator<SetupParamList>();
+
+export function ProfileSetupScreen() {
+  const { initialDraft, ...draftActions } = useProfileDraft();
+  return initialDraft ? <SetupForm initialDraft={initialDraft} {...draftActions} /> : null;
+}
+
+interface SetupFormProps {
+  initialDraft: ProfileDraft;
+  saveDraft: (draft: ProfileDraft) => void;
+  clearDraft: () => void;
+}
+
+/** One form over a stack of steps, so that Android's back button and iOS's swipe go a step back. */
+function SetupForm({ initialDraft, saveDraft, clearDraft }: SetupFormProps) {
+  const form = useForm({ defaultValues: initialDraft.values, mode: 'onChange' });
+  const { getValues, setValue, subscribe } = form;
+  const { inviteCode } = useInviteCode();
+  const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
+
+  useEffect(() => {
+    if (inviteCode && !getValues('referralCode')) setValue('referralCode', inviteCode);
+  }, [inviteCode, getValues, setValue]);
+
+  useEffect(() => {
+    const save = () => saveDraft({ stepIndex, values: getValues() });
+    save();
+    return subscribe({ formState: { values: true }, callback: save });
+  }, [stepIndex, saveDraft, getValues, subscribe]);
+
+  return (
+    <FormProvider {...form}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({ focus: () => setStepIndex(SETUP_STEPS.indexOf(route.name)) })}
+      >
+        <Stack.Screen name="Name">{() => <NameStep resumeStepIndex={initialDraft.stepIndex} />}</Stack.Screen>
+        <Stack.Screen name="Trade" component={TradeStep} />
+        <Stack.Screen name="Experience" component={ExperienceStep} />
+        <Stack.Screen name="Location">{() => <LocationStep onSaved={clearDraft} />}</Stack.Screen>
+      </Stack.Navigator>
+    </FormProvider>
+  );
+}
