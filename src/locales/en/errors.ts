@@ -6,7 +6,7 @@ export const errors = {
   session_expired: 'Please sign in again.',
   invalid_api_key: 'This cannot be done from this app.',
   forbidden: 'This cannot be done from your account.',
-  account_suspended: 'Your account is suspended.',
+  account_suspended: 'Your account is suspended',
   not_found: 'This is no longer available.',
   method_not_allowed: 'Update the app to do this.',
   other_app: 'This number is used in another app',

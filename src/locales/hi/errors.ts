@@ -7,7 +7,7 @@ export const errors: Translation<typeof english> = {
   session_expired: 'कृपया दोबारा साइन इन करें।',
   invalid_api_key: 'यह काम इस ऐप से नहीं हो सकता।',
   forbidden: 'यह काम आपके खाते से नहीं हो सकता।',
-  account_suspended: 'आपका खाता रोक दिया गया है।',
+  account_suspended: 'आपका खाता रोक दिया गया है',
   not_found: 'यह अब मौजूद नहीं है।',
   method_not_allowed: 'इसके लिए ऐप अपडेट करें।',
   other_app: 'यह नंबर दूसरे ऐप में इस्तेमाल हो रहा है',
