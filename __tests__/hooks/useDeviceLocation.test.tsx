@@ -16,7 +16,9 @@ function startLocating() {
     location: { getPosition: () => new Promise((resolve) => (resolvePosition = resolve)) },
   });
   const api = createApiClient({ baseUrl: services.apiUrl });
-  const findNearest = jest.spyOn(api, 'POST').mockResolvedValue({ data: { name: 'Laxmi Nagar' }, response: new Response() });
+  const findNearest = jest
+    .spyOn(api, 'POST')
+    .mockResolvedValue({ data: { name: 'Laxmi Nagar' }, response: new Response() });
   const onLocated = jest.fn();
   const { result, unmount } = renderHook(() => useDeviceLocation(onLocated), {
     wrapper: ({ children }) => (

@@ -28,13 +28,18 @@ test('no text is blank', () => {
 test('each Hindi text uses the variables of the English one', () => {
   const mismatches = [...english].filter(
     // English can omit the count from a singular. In Hindi the singular also covers 0.
-    ([key, text]) => !key.endsWith('_one') && listVariables(text).join() !== listVariables(hindi.get(key) ?? '').join(),
+    ([key, text]) =>
+      !key.endsWith('_one') &&
+      listVariables(text).join() !== listVariables(hindi.get(key) ?? '').join(),
   );
   expect(mismatches).toEqual([]);
 });
 
 test('no Hindi text is left in English', () => {
-  const untranslated = [...hindi].filter(([, text]) => !/\p{Script=Devanagari}/u.test(text) && /[a-z]/i.test(text.replace(SHARED_WORDS, '')));
+  const untranslated = [...hindi].filter(
+    ([, text]) =>
+      !/\p{Script=Devanagari}/u.test(text) && /[a-z]/i.test(text.replace(SHARED_WORDS, '')),
+  );
   expect(untranslated).toEqual([]);
 });
 

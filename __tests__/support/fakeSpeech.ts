@@ -3,7 +3,10 @@ export function createFakeSpeech(voiceTags = ['en-IN', 'hi-IN']) {
   let finishUtterance = () => {};
   return {
     listVoiceLanguages: jest.fn(async () => voiceTags),
-    speak: jest.fn((_text: string, _languageTag: string) => new Promise<void>((resolve) => (finishUtterance = resolve))),
+    speak: jest.fn(
+      (_text: string, _languageTag: string) =>
+        new Promise<void>((resolve) => (finishUtterance = resolve)),
+    ),
     stop: jest.fn(async () => finishUtterance()),
     finishUtterance: () => finishUtterance(),
   };

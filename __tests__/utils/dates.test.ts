@@ -1,4 +1,11 @@
-import { formatClockTime, formatCountdown, formatDate, formatDay, formatTimeAgo, getIndiaDate } from '../../src/utils/dates';
+import {
+  formatClockTime,
+  formatCountdown,
+  formatDate,
+  formatDay,
+  formatTimeAgo,
+  getIndiaDate,
+} from '../../src/utils/dates';
 
 // 05:00 on 11 January in India, while it is still 10 January in UTC.
 const NOW = '2027-01-10T23:30:00Z';
@@ -33,7 +40,10 @@ test.each([
   ['2027-01-10T21:00:00Z', '2 hours ago', '2 घंटे पहले'],
   ['2027-01-07T23:00:00Z', '3 days ago', '3 दिन पहले'],
 ])('formatTimeAgo describes %s', (instant, english, hindi) => {
-  expect([formatTimeAgo(instant, 'en', NOW), formatTimeAgo(instant, 'hi', NOW)]).toEqual([english, hindi]);
+  expect([formatTimeAgo(instant, 'en', NOW), formatTimeAgo(instant, 'hi', NOW)]).toEqual([
+    english,
+    hindi,
+  ]);
 });
 
 test.each([

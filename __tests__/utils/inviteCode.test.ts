@@ -9,7 +9,12 @@ test.each([
   expect(parseInviteLink(url)).toBe('K7M2QX9D');
 });
 
-test.each(['https://rozkaam.example/', 'rozkaam://invite/', 'rozkaam://invite/K7M2QX9DX', 'rozkaam://uninvite/K7M2QX9D'])('finds no code in %s', (url) => {
+test.each([
+  'https://rozkaam.example/',
+  'rozkaam://invite/',
+  'rozkaam://invite/K7M2QX9DX',
+  'rozkaam://uninvite/K7M2QX9D',
+])('finds no code in %s', (url) => {
   expect(parseInviteLink(url)).toBeNull();
 });
 

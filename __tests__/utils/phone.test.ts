@@ -3,12 +3,18 @@ import fc from 'fast-check';
 import { formatPhone, parsePhone } from '../../src/utils/phone';
 
 describe('parsePhone', () => {
-  test.each(['9876543210', '+91 98765 43210', '91 98765-43210', '098765 43210', '0091 9876543210', '(+91) 98765 43210', '९८७६५४३२१०', '\u202a+91 98765 43210\u202c'])(
-    'accepts %s',
-    (input) => {
-      expect(parsePhone(input)).toEqual({ phone: '+919876543210' });
-    },
-  );
+  test.each([
+    '9876543210',
+    '+91 98765 43210',
+    '91 98765-43210',
+    '098765 43210',
+    '0091 9876543210',
+    '(+91) 98765 43210',
+    '९८७६५४३२१०',
+    '\u202a+91 98765 43210\u202c',
+  ])('accepts %s', (input) => {
+    expect(parsePhone(input)).toEqual({ phone: '+919876543210' });
+  });
 
   test.each([
     ['', 'tooShort'],

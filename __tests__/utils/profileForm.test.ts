@@ -1,4 +1,9 @@
-import { NEW_PROFILE_VALUES, parseWholeNumber, toProfileInput, type ProfileFormValues } from '../../src/utils/profileForm';
+import {
+  NEW_PROFILE_VALUES,
+  parseWholeNumber,
+  toProfileInput,
+  type ProfileFormValues,
+} from '../../src/utils/profileForm';
 
 const values: ProfileFormValues = {
   ...NEW_PROFILE_VALUES,
@@ -35,6 +40,8 @@ describe('toProfileInput', () => {
   });
 
   test('masks an Aadhaar number typed as the invite code', () => {
-    expect(toProfileInput({ ...values, referralCode: '9999 4105 7058' }).referralCode).not.toContain('4105');
+    expect(
+      toProfileInput({ ...values, referralCode: '9999 4105 7058' }).referralCode,
+    ).not.toContain('4105');
   });
 });

@@ -26,9 +26,15 @@ export async function signIn(page: Page, t: TFunction, phone: string) {
 }
 
 /** Taps Continue and waits for the setup step that follows. */
-export async function continueToStep(page: Page, t: TFunction, step: 'Trade' | 'Experience' | 'Location') {
+export async function continueToStep(
+  page: Page,
+  t: TFunction,
+  step: 'Trade' | 'Experience' | 'Location',
+) {
   await getButton(page, t('common.continue')).click();
-  await expect(page.getByRole('heading', { name: t(`onboarding.setup.${step}.title`) })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t(`onboarding.setup.${step}.title`) }),
+  ).toBeVisible();
 }
 
 /** Goes from the first step of setup to the last, as a mason. */
@@ -56,7 +62,13 @@ export async function completeSetup(page: Page, t: TFunction, home: Position, na
 }
 
 /** Goes from Sign-in to Jobs with a number that has no account. */
-export async function signUp(page: Page, t: TFunction, phone: string, home: Position, name?: string) {
+export async function signUp(
+  page: Page,
+  t: TFunction,
+  phone: string,
+  home: Position,
+  name?: string,
+) {
   await signIn(page, t, phone);
   await completeSetup(page, t, home, name);
   await getButton(page, t('onboarding.welcome.seeJobs')).click();

@@ -45,10 +45,14 @@ export function InviteCodeProvider({ children }: { children: ReactNode }) {
   }, [services]);
 
   useEffect(() => {
-    if (inviteCode !== undefined) AsyncStorage.setItem(STORAGE_KEY, inviteCode).catch(() => undefined);
+    if (inviteCode !== undefined)
+      AsyncStorage.setItem(STORAGE_KEY, inviteCode).catch(() => undefined);
   }, [inviteCode]);
 
-  const state = useMemo(() => ({ inviteCode: inviteCode ?? '', clearInviteCode: () => setInviteCode('') }), [inviteCode]);
+  const state = useMemo(
+    () => ({ inviteCode: inviteCode ?? '', clearInviteCode: () => setInviteCode('') }),
+    [inviteCode],
+  );
   return <InviteCodeContext value={state}>{children}</InviteCodeContext>;
 }
 

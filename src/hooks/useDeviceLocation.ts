@@ -34,7 +34,9 @@ export function useDeviceLocation(onLocated: (position: Position, localityName?:
     if (!isInIndia(position)) return 'outsideIndia';
 
     // The position is usable without a name, which the worker can edit.
-    const locality = await unwrap(api.POST('/localities/nearest', { body: position, signal })).catch(() => undefined);
+    const locality = await unwrap(
+      api.POST('/localities/nearest', { body: position, signal }),
+    ).catch(() => undefined);
     if (!signal.aborted) onLocated(position, locality?.name);
     return 'idle';
   }

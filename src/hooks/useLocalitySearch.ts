@@ -22,7 +22,8 @@ export function useLocalitySearch(text: string) {
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['localities', isSearchable ? query : ''],
-    queryFn: ({ signal }) => unwrap(api.GET('/localities', { params: { query: { q: query } }, signal })),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/localities', { params: { query: { q: query } }, signal })),
     enabled: isComplete && isSearchable,
     placeholderData: keepPreviousData,
   });

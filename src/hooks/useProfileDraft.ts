@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useUserStorageKey } from '../contexts/SessionContext';
-import { maskProfileValues, NEW_PROFILE_VALUES, type ProfileFormValues } from '../utils/profileForm';
+import {
+  maskProfileValues,
+  NEW_PROFILE_VALUES,
+  type ProfileFormValues,
+} from '../utils/profileForm';
 
 export interface ProfileDraft {
   stepIndex: number;

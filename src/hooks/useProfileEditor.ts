@@ -8,7 +8,10 @@ import { toProfileInput, type ProfileFormValues } from '../utils/profileForm';
 import { useSaveProfile } from './useProfile';
 
 /** A form over an existing profile. A successful save shows a toast and goes back. */
-export function useProfileEditor(defaultValues: ProfileFormValues, getSavedMessage: (profile: Profile) => string) {
+export function useProfileEditor(
+  defaultValues: ProfileFormValues,
+  getSavedMessage: (profile: Profile) => string,
+) {
   const navigation = useNavigation();
   const { showToast, showErrorToast } = useToast();
   const form = useForm({ defaultValues });
@@ -28,5 +31,10 @@ export function useProfileEditor(defaultValues: ProfileFormValues, getSavedMessa
     )();
   }
 
-  return { form, save, isSaving: isPending, hasUnsavedChanges: form.formState.isDirty && !isSuccess };
+  return {
+    form,
+    save,
+    isSaving: isPending,
+    hasUnsavedChanges: form.formState.isDirty && !isSuccess,
+  };
 }

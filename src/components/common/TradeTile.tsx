@@ -17,7 +17,11 @@ export function TradeTile({ trade, size = 'md', style }: TradeTileProps) {
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: side, height: side, backgroundColor: tradeTints[trade] }, style]}
+      style={[
+        styles.tile,
+        { width: side, height: side, backgroundColor: tradeTints[trade] },
+        style,
+      ]}
     >
       <Image
         source={tradeImages[trade]}

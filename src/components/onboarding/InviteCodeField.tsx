@@ -15,7 +15,11 @@ export function InviteCodeField() {
   if (!isOpened && code === '') {
     return (
       <ListGroup>
-        <ListRow icon="gift-outline" label={t('onboarding.setup.addInviteCode')} onPress={() => setIsOpened(true)} />
+        <ListRow
+          icon="gift-outline"
+          label={t('onboarding.setup.addInviteCode')}
+          onPress={() => setIsOpened(true)}
+        />
       </ListGroup>
     );
   }

@@ -27,7 +27,11 @@ export function LanguageChip() {
         onPress={() => setIsChoosing(true)}
         style={styles.chip}
       />
-      <Sheet visible={isChoosing} title={t('onboarding.language.choose')} onClose={() => setIsChoosing(false)}>
+      <Sheet
+        visible={isChoosing}
+        title={t('onboarding.language.choose')}
+        onClose={() => setIsChoosing(false)}
+      >
         <LanguagePicker value={language} onChange={chooseLanguage} />
       </Sheet>
     </>

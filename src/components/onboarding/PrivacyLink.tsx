@@ -7,6 +7,12 @@ export function PrivacyLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Button label={t('onboarding.signIn.privacy')} icon="document-text-outline" variant="link" size="medium" onPress={() => navigation.navigate('PrivacyNotice')} />
+    <Button
+      label={t('onboarding.signIn.privacy')}
+      icon="document-text-outline"
+      variant="link"
+      size="medium"
+      onPress={() => navigation.navigate('PrivacyNotice')}
+    />
   );
 }

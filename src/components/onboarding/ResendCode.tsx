@@ -37,7 +37,16 @@ export function ResendCode({ phone, initialWaitSeconds, onSent }: ResendCodeProp
   }
 
   if (secondsLeft === 0) {
-    return <Button label={t('onboarding.code.resend')} icon="refresh" variant="link" size="medium" loading={request.isPending} onPress={resendCode} />;
+    return (
+      <Button
+        label={t('onboarding.code.resend')}
+        icon="refresh"
+        variant="link"
+        size="medium"
+        loading={request.isPending}
+        onPress={resendCode}
+      />
+    );
   }
   if (request.isError) return <RateLimitNotice retryAfterSeconds={secondsLeft} />;
   return (

@@ -18,7 +18,13 @@ export function SetupSignOutButton() {
 
   return (
     <>
-      <Button label={t('onboarding.code.useAnotherNumber')} icon="log-out-outline" variant="link" size="medium" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('onboarding.code.useAnotherNumber')}
+        icon="log-out-outline"
+        variant="link"
+        size="medium"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         visible={isConfirming}
         title={t('onboarding.setup.signOutTitle')}

@@ -21,7 +21,12 @@ export function SignInRefusal({ reason, onBack }: SignInRefusalProps) {
       getSpeech={() => [{ text: title }, { text: message }]}
       footer={<Button label={t('onboarding.code.useAnotherNumber')} onPress={() => onBack()} />}
     >
-      <EmptyState icon={isSuspended ? 'lock-closed' : 'phone-portrait'} tone={isSuspended ? 'error' : 'waiting'} title={title} message={message} />
+      <EmptyState
+        icon={isSuspended ? 'lock-closed' : 'phone-portrait'}
+        tone={isSuspended ? 'error' : 'waiting'}
+        title={title}
+        message={message}
+      />
       {isSuspended && <SupportContact />}
     </Screen>
   );

@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import type { SavedProfile } from '../../api/types';
 import { spacing } from '../../theme';
 import { formatRupees } from '../../utils/rupees';
-import { Button, Card, HaloIcon, IconTile, Notice, Sheet, SheetReadAloudButton, Text } from '../common';
+import {
+  Button,
+  Card,
+  HaloIcon,
+  IconTile,
+  Notice,
+  Sheet,
+  SheetReadAloudButton,
+  Text,
+} from '../common';
 
 const JOINING_BONUS_RUPEES = 500;
 
@@ -13,18 +22,40 @@ export interface Welcome {
   hadInviteCode: boolean;
 }
 
-export function WelcomeSheet({ profile, hadInviteCode, onClose }: Welcome & { onClose: () => void }) {
+export function WelcomeSheet({
+  profile,
+  hadInviteCode,
+  onClose,
+}: Welcome & { onClose: () => void }) {
   const { t } = useTranslation();
   const title = t('onboarding.welcome.title', { name: profile.name });
-  const codeResult = t(profile.referralApplied ? 'onboarding.welcome.codeApplied' : 'onboarding.welcome.codeNotApplied');
+  const codeResult = t(
+    profile.referralApplied
+      ? 'onboarding.welcome.codeApplied'
+      : 'onboarding.welcome.codeNotApplied',
+  );
 
   function getSpeech() {
-    const bonus = [t('onboarding.welcome.bonus'), t('common.spokenRupees', { count: JOINING_BONUS_RUPEES }), t('onboarding.welcome.bonusNote')];
-    return [title, ...(profile.bonusGranted ? bonus : []), hadInviteCode ? codeResult : '', t('onboarding.welcome.message')].map((text) => ({ text }));
+    const bonus = [
+      t('onboarding.welcome.bonus'),
+      t('common.spokenRupees', { count: JOINING_BONUS_RUPEES }),
+      t('onboarding.welcome.bonusNote'),
+    ];
+    return [
+      title,
+      ...(profile.bonusGranted ? bonus : []),
+      hadInviteCode ? codeResult : '',
+      t('onboarding.welcome.message'),
+    ].map((text) => ({ text }));
   }
 
   return (
-    <Sheet visible title={title} headerRight={<SheetReadAloudButton getSpeech={getSpeech} />} onClose={onClose}>
+    <Sheet
+      visible
+      title={title}
+      headerRight={<SheetReadAloudButton getSpeech={getSpeech} />}
+      onClose={onClose}
+    >
       {profile.bonusGranted ? (
         <Card variant="dark" style={styles.bonus}>
           <View style={styles.amountRow}>
@@ -43,7 +74,9 @@ export function WelcomeSheet({ profile, hadInviteCode, onClose }: Welcome & { on
       ) : (
         <HaloIcon icon="checkmark" tone="success" />
       )}
-      {hadInviteCode && <Notice tone={profile.referralApplied ? 'success' : 'waiting'}>{codeResult}</Notice>}
+      {hadInviteCode && (
+        <Notice tone={profile.referralApplied ? 'success' : 'waiting'}>{codeResult}</Notice>
+      )}
       <Text tone="secondary">{t('onboarding.welcome.message')}</Text>
       <Button label={t('onboarding.welcome.seeJobs')} onPress={onClose} />
     </Sheet>

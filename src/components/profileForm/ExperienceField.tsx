@@ -16,7 +16,9 @@ export function ExperienceField() {
       rangeMessage={t('onboarding.fields.experienceRange', EXPERIENCE_RANGE)}
       step={1}
       presets={PRESETS}
-      formatPreset={(years) => (years === 0 ? t('onboarding.fields.experienceNone') : String(years))}
+      formatPreset={(years) =>
+        years === 0 ? t('onboarding.fields.experienceNone') : String(years)
+      }
     />
   );
 }

@@ -19,7 +19,14 @@ export function LocalityResults({ search, onChoose }: LocalityResultsProps) {
   const { localities, error, isFetching, isPinCode, refetch } = search;
 
   if (error && !localities) {
-    const retryButton = <Button label={t('common.retry')} variant="secondary" size="medium" onPress={() => void refetch()} />;
+    const retryButton = (
+      <Button
+        label={t('common.retry')}
+        variant="secondary"
+        size="medium"
+        onPress={() => void refetch()}
+      />
+    );
     return (
       <Notice tone="error" action={isRetryable(error) && retryButton}>
         {t(`errors.${getErrorKey(error)}`)}
@@ -37,7 +44,13 @@ export function LocalityResults({ search, onChoose }: LocalityResultsProps) {
   return (
     <ListGroup>
       {localities.map((locality, index) => (
-        <ListRow key={index} icon="location-outline" label={locality.name} description={describeRegion(locality)} onPress={() => onChoose(locality)} />
+        <ListRow
+          key={index}
+          icon="location-outline"
+          label={locality.name}
+          description={describeRegion(locality)}
+          onPress={() => onChoose(locality)}
+        />
       ))}
     </ListGroup>
   );

@@ -26,7 +26,10 @@ export function LocationField() {
     onChange(chosenPosition);
   }
 
-  if (!position) return <LocationPicker inputRef={ref} error={fieldState.error?.message} onChoose={chooseLocation} />;
+  if (!position)
+    return (
+      <LocationPicker inputRef={ref} error={fieldState.error?.message} onChoose={chooseLocation} />
+    );
 
   return (
     <Card style={styles.card}>
@@ -36,8 +39,18 @@ export function LocationField() {
           {t('onboarding.location.chosen')}
         </Text>
       </View>
-      <ProfileTextField name="locality" label={t('onboarding.location.label')} requiredMessage={t('onboarding.location.labelRequired')} />
-      <Button label={t('onboarding.location.change')} icon="search" variant="secondary" size="medium" onPress={() => onChange(null)} />
+      <ProfileTextField
+        name="locality"
+        label={t('onboarding.location.label')}
+        requiredMessage={t('onboarding.location.labelRequired')}
+      />
+      <Button
+        label={t('onboarding.location.change')}
+        icon="search"
+        variant="secondary"
+        size="medium"
+        onPress={() => onChange(null)}
+      />
     </Card>
   );
 }

@@ -39,7 +39,9 @@ export function LocationPicker({ onChoose, error, inputRef }: LocationPickerProp
         <>
           <ListGroup>
             <ListRow
-              label={t(isLocating ? 'onboarding.location.locating' : 'onboarding.location.useDevice')}
+              label={t(
+                isLocating ? 'onboarding.location.locating' : 'onboarding.location.useDevice',
+              )}
               description={t('onboarding.location.useDeviceHint')}
               leading={<IconTile icon="navigate" tone="info" />}
               trailing={isLocating ? spinner : undefined}
@@ -47,7 +49,9 @@ export function LocationPicker({ onChoose, error, inputRef }: LocationPickerProp
               onPress={locate}
             />
           </ListGroup>
-          {status !== 'idle' && !isLocating && <Notice tone="waiting">{t(`onboarding.location.problems.${status}`)}</Notice>}
+          {status !== 'idle' && !isLocating && (
+            <Notice tone="waiting">{t(`onboarding.location.problems.${status}`)}</Notice>
+          )}
           <View style={styles.separator}>
             <View style={styles.line}>
               <Divider />
@@ -74,7 +78,10 @@ export function LocationPicker({ onChoose, error, inputRef }: LocationPickerProp
         trailing={search.isFetching && spinner}
         onChangeText={handleChangeText}
       />
-      <LocalityResults search={search} onChoose={({ lat, lng, name }) => onChoose({ lat, lng }, name)} />
+      <LocalityResults
+        search={search}
+        onChoose={({ lat, lng, name }) => onChoose({ lat, lng }, name)}
+      />
     </View>
   );
 }

@@ -3,7 +3,15 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { borderWidths, colors, getMaxFontScale, getTextStyle, radius, sizes, spacing } from '../../theme';
+import {
+  borderWidths,
+  colors,
+  getMaxFontScale,
+  getTextStyle,
+  radius,
+  sizes,
+  spacing,
+} from '../../theme';
 import { parseWholeNumber, type ProfileFormValues } from '../../utils/profileForm';
 import { Card, Chip, FieldError, IconButton, IconTile, Text, type IconName } from '../common';
 
@@ -21,7 +29,18 @@ interface NumberFieldProps {
 }
 
 /** A number that is set by presets, by steps or by typing. */
-export function NumberField({ name, label, icon, range, rangeMessage, step, presets, formatPreset, prefix, children }: NumberFieldProps) {
+export function NumberField({
+  name,
+  label,
+  icon,
+  range,
+  rangeMessage,
+  step,
+  presets,
+  formatPreset,
+  prefix,
+  children,
+}: NumberFieldProps) {
   const { t } = useTranslation();
   const {
     field: { ref, value: text, onChange },
@@ -50,7 +69,12 @@ export function NumberField({ name, label, icon, range, rangeMessage, step, pres
         </Text>
       </View>
       <View style={styles.row}>
-        <IconButton icon="remove" label={t('common.decrease', { label })} disabled={value <= range.min} onPress={() => addToValue(-step)} />
+        <IconButton
+          icon="remove"
+          label={t('common.decrease', { label })}
+          disabled={value <= range.min}
+          onPress={() => addToValue(-step)}
+        />
         <TextInput
           ref={ref}
           aria-label={label}
@@ -62,12 +86,23 @@ export function NumberField({ name, label, icon, range, rangeMessage, step, pres
           onChangeText={(input) => onChange(input.replace(prefix ?? '', ''))}
           style={styles.input}
         />
-        <IconButton icon="add" label={t('common.increase', { label })} disabled={value >= range.max} onPress={() => addToValue(step)} />
+        <IconButton
+          icon="add"
+          label={t('common.increase', { label })}
+          disabled={value >= range.max}
+          onPress={() => addToValue(step)}
+        />
       </View>
       <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" aria-label={label} style={styles.presets}>
         {presets.map((preset) => (
-          <Chip key={preset} label={formatPreset(preset)} selected={preset === value} onPress={() => onChange(String(preset))} style={styles.preset} />
+          <Chip
+            key={preset}
+            label={formatPreset(preset)}
+            selected={preset === value}
+            onPress={() => onChange(String(preset))}
+            style={styles.preset}
+          />
         ))}
       </View>
       {children}

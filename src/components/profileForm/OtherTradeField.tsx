@@ -7,7 +7,9 @@ import { ProfileTextField } from './ProfileTextField';
 /** Renders only while the trade is "other". */
 export function OtherTradeField() {
   const { t } = useTranslation();
-  const [trade, tradeOther] = useWatch<ProfileFormValues, ['trade', 'tradeOther']>({ name: ['trade', 'tradeOther'] });
+  const [trade, tradeOther] = useWatch<ProfileFormValues, ['trade', 'tradeOther']>({
+    name: ['trade', 'tradeOther'],
+  });
   if (trade !== 'other') return null;
   return (
     <ProfileTextField

@@ -21,7 +21,11 @@ export function ProfileLoader({ title, children }: ProfileLoaderProps) {
 
   const status = error ? t(`errors.${getErrorKey(error)}`) : t('common.loading');
   return (
-    <Screen title={title} onBack={navigation.goBack} getSpeech={() => [{ text: title }, { text: status }]}>
+    <Screen
+      title={title}
+      onBack={navigation.goBack}
+      getSpeech={() => [{ text: title }, { text: status }]}
+    >
       {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards />}
     </Screen>
   );

@@ -21,7 +21,8 @@ export function ProfileTextField({ name, requiredMessage, ...props }: ProfileTex
     rules: {
       validate: {
         required: (text) => /\p{L}/u.test(text) || requiredMessage,
-        length: (text) => [...collapseSpaces(text)].length <= max || t('onboarding.fields.tooLong', { max }),
+        length: (text) =>
+          [...collapseSpaces(text)].length <= max || t('onboarding.fields.tooLong', { max }),
       },
     },
   });

@@ -35,7 +35,11 @@ export function TradeSheetField() {
         </ListGroup>
       </View>
       <OtherTradeField />
-      <Sheet visible={isChoosing} title={t('onboarding.setup.Trade.title')} onClose={() => setIsChoosing(false)}>
+      <Sheet
+        visible={isChoosing}
+        title={t('onboarding.setup.Trade.title')}
+        onClose={() => setIsChoosing(false)}
+      >
         <TradePicker value={trade} onChange={chooseTrade} />
       </Sheet>
     </>

@@ -16,7 +16,10 @@ export function WageField({ children }: { children?: ReactNode }) {
       label={t('onboarding.fields.wage')}
       icon="cash"
       range={WAGE_RANGE}
-      rangeMessage={t('onboarding.fields.wageRange', { min: formatRupees(WAGE_RANGE.min), max: formatRupees(WAGE_RANGE.max) })}
+      rangeMessage={t('onboarding.fields.wageRange', {
+        min: formatRupees(WAGE_RANGE.min),
+        max: formatRupees(WAGE_RANGE.max),
+      })}
       step={STEP_RUPEES}
       presets={PRESETS}
       formatPreset={formatRupees}

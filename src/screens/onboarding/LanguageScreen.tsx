@@ -18,7 +18,13 @@ export function LanguageScreen() {
   return (
     <Screen
       headerLeft={<Brand />}
-      getSpeech={() => LANGUAGES.map((lng) => ({ id: lng, language: lng, text: t('onboarding.language.spokenChoice', { lng }) }))}
+      getSpeech={() =>
+        LANGUAGES.map((lng) => ({
+          id: lng,
+          language: lng,
+          text: t('onboarding.language.spokenChoice', { lng }),
+        }))
+      }
       footer={<Button label={t('common.continue')} onPress={() => void setLanguage(language)} />}
     >
       <Card style={styles.hero}>
@@ -30,7 +36,9 @@ export function LanguageScreen() {
         <Text role="heading" variant="headline">
           {t('onboarding.language.tagline')}
         </Text>
-        <Text tone="secondary">{t('onboarding.language.tagline', { lng: secondLanguage }).replace('\n', ' ')}</Text>
+        <Text tone="secondary">
+          {t('onboarding.language.tagline', { lng: secondLanguage }).replace('\n', ' ')}
+        </Text>
       </Card>
       <Text variant="subtitle">
         <Text>{t('onboarding.language.choose', { lng: 'hi' })}</Text>
@@ -43,7 +51,17 @@ export function LanguageScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.xs, marginVertical: spacing.sm, padding: spacing.xl, borderRadius: radius.highlight },
-  trades: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm, marginBottom: spacing.md },
+  hero: {
+    gap: spacing.xs,
+    marginVertical: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radius.highlight,
+  },
+  trades: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+  },
   tile: { flexShrink: 1 },
 });

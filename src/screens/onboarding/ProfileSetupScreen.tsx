@@ -44,9 +44,13 @@ function SetupForm({ initialDraft, saveDraft, clearDraft }: SetupFormProps) {
     <FormProvider {...form}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenListeners={({ route }) => ({ focus: () => setStepIndex(SETUP_STEPS.indexOf(route.name)) })}
+        screenListeners={({ route }) => ({
+          focus: () => setStepIndex(SETUP_STEPS.indexOf(route.name)),
+        })}
       >
-        <Stack.Screen name="Name">{() => <NameStep resumeStepIndex={initialDraft.stepIndex} />}</Stack.Screen>
+        <Stack.Screen name="Name">
+          {() => <NameStep resumeStepIndex={initialDraft.stepIndex} />}
+        </Stack.Screen>
         <Stack.Screen name="Trade" component={TradeStep} />
         <Stack.Screen name="Experience" component={ExperienceStep} />
         <Stack.Screen name="Location">{() => <LocationStep onSaved={clearDraft} />}</Stack.Screen>

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorKey } from '../../api/errors';
-import { Button, CODE_LENGTH, CodeInput, Intro, Notice, Screen, Text, Touchable } from '../../components/common';
+import {
+  Button,
+  CODE_LENGTH,
+  CodeInput,
+  Intro,
+  Notice,
+  Screen,
+  Text,
+  Touchable,
+} from '../../components/common';
 import { ResendCode } from '../../components/onboarding/ResendCode';
 import { SignInRefusal } from '../../components/onboarding/SignInRefusal';
 import { useToast } from '../../contexts/ToastContext';
@@ -32,7 +41,8 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
       onError(error) {
         const key = getErrorKey(error);
         if (key === 'invalid_code') setCode('');
-        else if (key !== 'other_app' && key !== 'account_suspended') showErrorToast(error, () => verifyCode(fullCode));
+        else if (key !== 'other_app' && key !== 'account_suspended')
+          showErrorToast(error, () => verifyCode(fullCode));
       },
     });
   }
@@ -44,8 +54,19 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
   return (
     <Screen
       onBack={navigation.goBack}
-      getSpeech={() => [{ text: codeError ?? '' }, { text: t('onboarding.code.title') }, { text: t('onboarding.code.warning') }]}
-      footer={<Button label={t('common.continue')} disabled={code.length < CODE_LENGTH} loading={verification.isPending} onPress={() => verifyCode(code)} />}
+      getSpeech={() => [
+        { text: codeError ?? '' },
+        { text: t('onboarding.code.title') },
+        { text: t('onboarding.code.warning') },
+      ]}
+      footer={
+        <Button
+          label={t('common.continue')}
+          disabled={code.length < CODE_LENGTH}
+          loading={verification.isPending}
+          onPress={() => verifyCode(code)}
+        />
+      }
     >
       <View>
         <Intro icon="chatbubble-ellipses" title={t('onboarding.code.title')} />
@@ -53,7 +74,11 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
           <Text tone="secondary">
             {t('onboarding.code.sentTo')} <Text bold>{formatPhone(phone)}</Text>
           </Text>
-          <Touchable aria-label={t('onboarding.code.changeNumber')} onPress={navigation.goBack} style={styles.change}>
+          <Touchable
+            aria-label={t('onboarding.code.changeNumber')}
+            onPress={navigation.goBack}
+            style={styles.change}
+          >
             <Text variant="label" tone="link">
               {t('common.change')}
             </Text>
@@ -68,7 +93,11 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
           onFilled={verifyCode}
         />
       </View>
-      <ResendCode phone={phone} initialWaitSeconds={resendAfterSeconds} onSent={() => changeCode('')} />
+      <ResendCode
+        phone={phone}
+        initialWaitSeconds={resendAfterSeconds}
+        onSent={() => changeCode('')}
+      />
       <Notice tone="waiting" icon="lock-closed">
         {t('onboarding.code.warning')}
       </Notice>
@@ -77,6 +106,12 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
 }
 
 const styles = StyleSheet.create({
-  recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginVertical: spacing.xs },
+  recipient: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
   change: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -2,7 +2,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconTile, Intro, Notice, Screen, Text, TextField } from '../../components/common';
+import {
+  Button,
+  Card,
+  IconTile,
+  Intro,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+} from '../../components/common';
 import { LanguageChip } from '../../components/onboarding/LanguageChip';
 import { PrivacyLink } from '../../components/onboarding/PrivacyLink';
 import { RateLimitNotice } from '../../components/onboarding/RateLimitNotice';
@@ -43,9 +52,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     const { phone } = parsePhone(values.phone);
     if (!phone || request.isPending) return;
     request.mutate(phone, {
-      onSuccess: ({ resendAfterSeconds }) => navigation.navigate('SignInCode', { phone, resendAfterSeconds }),
+      onSuccess: ({ resendAfterSeconds }) =>
+        navigation.navigate('SignInCode', { phone, resendAfterSeconds }),
       onError(error) {
-        if (getRetryAfterSeconds(error) === undefined) showErrorToast(error, handleSubmit(requestCode));
+        if (getRetryAfterSeconds(error) === undefined)
+          showErrorToast(error, handleSubmit(requestCode));
       },
     });
   }
@@ -58,9 +69,19 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         { text: fieldState.error?.message ?? t('onboarding.signIn.message') },
         ...ASSURANCES.map(({ key }) => ({ text: t(`onboarding.signIn.${key}`) })),
       ]}
-      footer={<Button label={t('onboarding.signIn.submit')} loading={request.isPending} onPress={handleSubmit(requestCode)} />}
+      footer={
+        <Button
+          label={t('onboarding.signIn.submit')}
+          loading={request.isPending}
+          onPress={handleSubmit(requestCode)}
+        />
+      }
     >
-      <Intro icon="call" title={t('onboarding.signIn.title')} message={t('onboarding.signIn.message')} />
+      <Intro
+        icon="call"
+        title={t('onboarding.signIn.title')}
+        message={t('onboarding.signIn.message')}
+      />
       <TextField
         ref={ref}
         label={t('onboarding.signIn.phone')}

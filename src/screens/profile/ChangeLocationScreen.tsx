@@ -11,7 +11,11 @@ import { toProfileFormValues } from '../../utils/profileForm';
 
 export function ChangeLocationScreen() {
   const { t } = useTranslation();
-  return <ProfileLoader title={t('onboarding.location.changeTitle')}>{(profile) => <LocationForm profile={profile} />}</ProfileLoader>;
+  return (
+    <ProfileLoader title={t('onboarding.location.changeTitle')}>
+      {(profile) => <LocationForm profile={profile} />}
+    </ProfileLoader>
+  );
 }
 
 function LocationForm({ profile }: { profile: Profile }) {
@@ -28,7 +32,11 @@ function LocationForm({ profile }: { profile: Profile }) {
       <Screen
         title={t('onboarding.location.changeTitle')}
         onBack={navigation.goBack}
-        getSpeech={() => [{ text: currentLocation }, { text: t('onboarding.setup.Location.speech') }, { text: t('onboarding.location.privacy') }]}
+        getSpeech={() => [
+          { text: currentLocation },
+          { text: t('onboarding.setup.Location.speech') },
+          { text: t('onboarding.location.privacy') },
+        ]}
         footer={<Button label={t('common.save')} loading={isSaving} onPress={save} />}
       >
         <Text tone="secondary">{currentLocation}</Text>

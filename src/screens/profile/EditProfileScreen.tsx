@@ -14,24 +14,36 @@ import { WageField } from '../../components/profileForm/WageField';
 import { useProfileEditor } from '../../hooks/useProfileEditor';
 import { useWageGuide } from '../../hooks/useWageGuide';
 import { getNumberFieldSpeech } from '../../speech/profileSpeech';
-import { collapseSpaces, toProfileFormValues, type ProfileFormValues } from '../../utils/profileForm';
+import {
+  collapseSpaces,
+  toProfileFormValues,
+  type ProfileFormValues,
+} from '../../utils/profileForm';
 import { formatRupees } from '../../utils/rupees';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
-  return <ProfileLoader title={t('onboarding.edit.title')}>{(profile) => <ProfileForm profile={profile} />}</ProfileLoader>;
+  return (
+    <ProfileLoader title={t('onboarding.edit.title')}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </ProfileLoader>
+  );
 }
 
 function ProfileForm({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isConfirmingRename, setIsConfirmingRename] = useState(false);
-  const { form, save, isSaving, hasUnsavedChanges } = useProfileEditor(toProfileFormValues(profile), () => t('onboarding.edit.saved'));
+  const { form, save, isSaving, hasUnsavedChanges } = useProfileEditor(
+    toProfileFormValues(profile),
+    () => t('onboarding.edit.saved'),
+  );
   const trade = useWatch({ control: form.control, name: 'trade' }) ?? profile.trade;
   const medianWage = useWageGuide(trade);
 
   function confirmOrSave({ name }: ProfileFormValues) {
-    if (profile.aadhaarVerified && collapseSpaces(name).normalize() !== profile.name) setIsConfirmingRename(true);
+    if (profile.aadhaarVerified && collapseSpaces(name).normalize() !== profile.name)
+      setIsConfirmingRename(true);
     else void save();
   }
 
@@ -42,7 +54,9 @@ function ProfileForm({ profile }: { profile: Profile }) {
 
   function getSpeech() {
     const values = form.getValues();
-    const guide = medianWage && t('onboarding.fields.wageGuide', { wage: t('common.spokenRupees', { count: medianWage }) });
+    const guide =
+      medianWage &&
+      t('onboarding.fields.wageGuide', { wage: t('common.spokenRupees', { count: medianWage }) });
     return [
       { text: t('onboarding.edit.speech', { name: values.name, trade: t(`trades.${trade}`) }) },
       ...getNumberFieldSpeech(values, t),
@@ -56,13 +70,23 @@ function ProfileForm({ profile }: { profile: Profile }) {
         title={t('onboarding.edit.title')}
         onBack={navigation.goBack}
         getSpeech={getSpeech}
-        footer={<Button label={t('common.save')} loading={isSaving} onPress={form.handleSubmit(confirmOrSave)} />}
+        footer={
+          <Button
+            label={t('common.save')}
+            loading={isSaving}
+            onPress={form.handleSubmit(confirmOrSave)}
+          />
+        }
       >
         <NameField />
         <TradeSheetField />
         <ExperienceField />
         <WageField>
-          {medianWage !== null && <Notice icon="stats-chart">{t('onboarding.fields.wageGuide', { wage: formatRupees(medianWage) })}</Notice>}
+          {medianWage !== null && (
+            <Notice icon="stats-chart">
+              {t('onboarding.fields.wageGuide', { wage: formatRupees(medianWage) })}
+            </Notice>
+          )}
         </WageField>
         <LocationField />
       </Screen>

@@ -39,13 +39,21 @@ export function LocationStep({ onSaved }: { onSaved: () => void }) {
       step="Location"
       message={t('onboarding.location.privacy')}
       getSpeech={() => [
-        { text: getValues('position') ? `${t('onboarding.location.chosen')}: ${getValues('locality')}` : '' },
+        {
+          text: getValues('position')
+            ? `${t('onboarding.location.chosen')}: ${getValues('locality')}`
+            : '',
+        },
         { text: t('onboarding.location.privacy') },
         { text: t('onboarding.setup.adultStatement') },
       ]}
       footer={
         <>
-          <Button label={t('onboarding.setup.submit')} loading={isPending} onPress={handleSubmit(finishSetup)} />
+          <Button
+            label={t('onboarding.setup.submit')}
+            loading={isPending}
+            onPress={handleSubmit(finishSetup)}
+          />
           <Text variant="small" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
             {t('onboarding.setup.adultStatement')}
           </Text>

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { SetupSignOutButton } from '../../../components/onboarding/SetupSignOutButton';
-import { SETUP_STEPS, SetupStep, useContinueSetup, type SetupNavigation } from '../../../components/onboarding/SetupStep';
+import {
+  SETUP_STEPS,
+  SetupStep,
+  useContinueSetup,
+  type SetupNavigation,
+} from '../../../components/onboarding/SetupStep';
 import { NameField } from '../../../components/profileForm/NameField';
 
 /** As the first route, it also reopens the steps that a draft had reached. */

@@ -7,7 +7,10 @@ import { TRADES } from '../../../utils/trades';
 export function TradeStep() {
   const { t } = useTranslation();
   return (
-    <SetupStep step="Trade" getSpeech={() => TRADES.map((trade) => ({ id: trade, text: t(`trades.${trade}`) }))}>
+    <SetupStep
+      step="Trade"
+      getSpeech={() => TRADES.map((trade) => ({ id: trade, text: t(`trades.${trade}`) }))}
+    >
       <TradeGridField />
     </SetupStep>
   );
