@@ -5,7 +5,12 @@ import {
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
-
+import { LanguageScreen } from '../screens/onboarding/LanguageScreen';
+import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { SignInCodeScreen } from '../screens/onboarding/SignInCodeScreen';
+import { SignInScreen } from '../screens/onboarding/SignInScreen';
+import { ChangeLocationScreen } from '../screens/profile/ChangeLocationScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { radius } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -31,10 +36,19 @@ export function RootNavigator() {
   const stage = useStage();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {stage === 'signedOut' && <Stack.Group>{null}</Stack.Group>}
+      {stage === 'firstLaunch' && <Stack.Screen name="Language" component={LanguageScreen} />}
+      {stage === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </Stack.Group>
+      )}
+      {stage === 'setup' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
       {stage === 'ready' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ChangeLocation" component={ChangeLocationScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         </Stack.Group>
       )}
       <Stack.Group navigationKey={stage}>{null}</Stack.Group>
