@@ -10,7 +10,7 @@ import (
 // CleanText prepares one line of free text for storage: NFC, single spaces, no control
 // characters, and Aadhaar numbers masked. Text without a visible character becomes empty.
 func CleanText(text string) string {
-	return CleanMultilineText(strings.Join(strings.Fields(text), " "))
+	return CleanMultilineText(strings.Join(strings.Fields(strings.Map(dropControlCharacter, text)), " "))
 }
 
 // CleanMultilineText is CleanText for text that keeps its line breaks and inner spacing.
