@@ -10,8 +10,7 @@ const STALE_TIME_MS = 6 * 60 * 60 * 1000;
 
 function createWageGuideQuery(api: ApiClient, trade: Trade) {
   return queryOptions({
-    // The key is under "jobs", so a change of home location invalidates it.
-    queryKey: ['jobs', 'wageGuide', trade],
+    queryKey: ['wageGuide', trade],
     queryFn: ({ signal }) =>
       unwrap(api.GET('/wage-guide', { params: { query: { trade } }, signal })),
     staleTime: STALE_TIME_MS,

@@ -1,1 +1,69 @@
-export const reports = {} as const;
+export const reports = {
+  neverPay: 'Never pay for a job.',
+  reportOrBlock: 'Report or block',
+  options: {
+    title: 'Is something wrong?',
+    job: 'Report this job',
+    user: 'Report this employer',
+    block: 'Block this employer',
+    blockDescription: 'Hide their jobs and invitations',
+  },
+  form: {
+    question: 'What is wrong?',
+    reasonRequired: 'Choose what is wrong.',
+    text: 'Tell us more (optional)',
+    textPlaceholder: 'What happened?',
+    characterCount: '{{count}} / {{max}}',
+    textTooLong: 'Too long: {{count}} / {{max}}. Make it shorter.',
+    privacy: 'The employer is not told who reported.',
+    submit: 'Send report',
+  },
+  reasons: {
+    fake_job: 'Fake job',
+    wrong_wage: 'Wrong wage',
+    abusive: 'Abusive behaviour',
+    fraud: 'Fraud or asked for money',
+    other: 'Something else',
+  },
+  confirmation: {
+    sent: 'Report sent',
+    queued: 'Report saved',
+    duplicate: 'You have already reported this',
+    message: 'Our team will look into it. You will see the result in My reports.',
+  },
+  list: {
+    title: 'My reports',
+    emptyTitle: 'No reports',
+    emptyMessage: 'If a job or an employer seems wrong, open the job and tap Report.',
+    intro: 'Your reports, and what our team did about them.',
+    job: 'Job',
+    user: 'Employer',
+  },
+  status: {
+    open: 'Being checked',
+    reviewed: 'Checked',
+    actioned: 'Action taken',
+  },
+  outcome: {
+    open: 'Our team will look into it.',
+    reviewed: 'Our team checked it and took no action.',
+    actioned: 'Our team acted on your report. Thank you.',
+  },
+  block: {
+    title: 'Block {{employer}}?',
+    message:
+      'You will not see their jobs and they cannot invite you. You can undo this in Settings.',
+    confirm: 'Block',
+    done: '{{employer}} is blocked.',
+  },
+  blocked: {
+    title: 'Blocked employers',
+    intro: 'You do not see these employers’ jobs, and they cannot invite you.',
+    emptyTitle: 'You have not blocked anyone',
+    emptyMessage: 'To hide an employer’s jobs, open one of them and tap Report or block.',
+    since: 'Blocked {{timeAgo}}',
+    unblock: 'Unblock',
+    unblockEmployer: 'Unblock {{employer}}',
+    done: '{{employer}} is no longer blocked.',
+  },
+} as const;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Job } from '../../api/types';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { spacing } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { formatDistance } from '../../utils/distance';
+import { getJobSchedule } from '../../utils/jobSchedule';
+import { Card, Icon, Text, type IconName } from '../common';
+
+export function JobFacts({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { phase, dayCount } = getJobSchedule(job);
+  return (
+    <View style={styles.row}>
+      <Fact
+        icon="calendar"
+        label={t(phase === 'upcoming' ? 'jobs.detail.starts' : 'jobs.detail.started')}
+        value={formatDay(job.startDate, language)}
+      />
+      <Fact
+        icon="time"
+        label={t(phase === 'running' ? 'jobs.detail.left' : 'jobs.detail.lasts')}
+        value={t('common.days', { count: dayCount })}
+      />
+      <Fact
+        icon="location"
+        label={t('jobs.detail.distance')}
+        value={formatDistance(job.distanceKm, language)}
+      />
+    </View>
+  );
+}
+
+function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }) {
+  return (
+    <Card style={styles.fact}>
+      <Icon name={icon} />
+      <View accessible>
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+        <Text variant="small" bold>
+          {value}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: { flexGrow: 1, minWidth: '28%', gap: spacing.xs },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Button, type ButtonProps } from '../common';
+
+/** At the default font scale. Narrower buttons stack. */
+const MIN_BUTTON_WIDTH = 124;
+
+interface ButtonPairProps {
+  first: ButtonProps;
+  second: ButtonProps;
+  size: ButtonProps['size'];
+}
+
+export function ButtonPair({ first, second, size }: ButtonPairProps) {
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
+  return (
+    <View style={styles.row}>
+      <Button {...first} size={size} style={buttonStyle} />
+      <Button {...second} size={size} style={buttonStyle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import type { Job } from '../api/types';
+import { getJobProgress, type JobProgress } from '../utils/jobProgress';
+import { useApplications, useApplicationState } from './useApplications';
+import { useInvitations } from './useInvitations';
+
+/** Combines the application and the invitation for `job`, queued changes included. */
+export function useJobProgress(job: Job): { progress: JobProgress; isWaiting: boolean } {
+  const { status, isWaiting } = useApplicationState(job);
+  const application = useApplications().items?.find(({ jobId }) => jobId === job.id);
+  const invitation = useInvitations().items?.find(({ jobId }) => jobId === job.id);
+  return {
+    progress: getJobProgress(job, { status, engagement: application?.engagement }, invitation),
+    isWaiting: isWaiting || Boolean(invitation?.isWaiting),
+  };
+}

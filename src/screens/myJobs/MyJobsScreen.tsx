@@ -1,0 +1,88 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, PagedListView, Screen, SegmentedControl } from '../../components/common';
+import { ApplicationCard } from '../../components/myJobs/ApplicationCard';
+import { InvitationCard } from '../../components/myJobs/InvitationCard';
+import { DroppedItems } from '../../components/offline/DroppedItems';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { useApplications } from '../../hooks/useApplications';
+import { useInvitations, usePendingInvitationCount } from '../../hooks/useInvitations';
+import type { TabParamList } from '../../navigation/types';
+import { describeList } from '../../speech/listSpeech';
+import { describeApplication, describeInvitation } from '../../speech/progressSpeech';
+
+export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'MyJobs'>) {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const applications = useApplications();
+  const invitations = useInvitations();
+  const pendingCount = usePendingInvitationCount();
+  const segment = route.params?.segment ?? 'applied';
+
+  const emptyKey = segment === 'applied' ? 'noApplications' : 'noInvitations';
+  const emptyTitle = t(`myJobs.${emptyKey}.title`);
+  const emptyMessage = t(`myJobs.${emptyKey}.message`);
+  const emptyState = (
+    <EmptyState
+      icon={segment === 'applied' ? 'briefcase' : 'mail-open'}
+      title={emptyTitle}
+      message={emptyMessage}
+      action={{
+        label: t('myJobs.findJobs'),
+        icon: 'search',
+        onPress: () => navigation.navigate('Jobs'),
+      }}
+    />
+  );
+
+  const getSpeech = () =>
+    segment === 'applied'
+      ? describeList(applications, language, {
+          intro: t('myJobs.speech.applicationsIntro'),
+          empty: [emptyTitle, emptyMessage],
+          describeItem: (application) => describeApplication(application, language),
+        })
+      : describeList(invitations, language, {
+          intro: t('myJobs.speech.invitationsIntro'),
+          empty: [emptyTitle, emptyMessage],
+          describeItem: (invitation) => describeInvitation(invitation, language),
+        });
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('myJobs.title')}
+      getSpeech={getSpeech}
+      subheader={
+        <SegmentedControl
+          options={[
+            { value: 'applied', label: t('myJobs.applied') },
+            { value: 'invitations', label: t('myJobs.invitations'), badgeCount: pendingCount },
+          ]}
+          value={segment}
+          onChange={(nextSegment) => navigation.setParams({ segment: nextSegment })}
+        />
+      }
+    >
+      {segment === 'applied' && (
+        <PagedListView
+          list={applications}
+          getItemId={(application) => application.jobId}
+          renderItem={({ item }) => <ApplicationCard application={item} />}
+          header={<DroppedItems types={['apply', 'withdraw']} />}
+          empty={emptyState}
+        />
+      )}
+      {segment === 'invitations' && (
+        <PagedListView
+          list={invitations}
+          getItemId={(invitation) => invitation.id}
+          renderItem={({ item }) => <InvitationCard invitation={item} />}
+          header={<DroppedItems types={['reply']} />}
+          empty={emptyState}
+        />
+      )}
+    </Screen>
+  );
+}
