@@ -5,12 +5,18 @@ import {
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
+import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { LanguageScreen } from '../screens/onboarding/LanguageScreen';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/onboarding/SignInCodeScreen';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
 import { ChangeLocationScreen } from '../screens/profile/ChangeLocationScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { BlockedEmployersScreen } from '../screens/reports/BlockedEmployersScreen';
+import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
+import { ReportScreen } from '../screens/reports/ReportScreen';
+import { SuspendedScreen } from '../screens/suspension/SuspendedScreen';
 import { radius } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -44,11 +50,17 @@ export function RootNavigator() {
         </Stack.Group>
       )}
       {stage === 'setup' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+      {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
       {stage === 'ready' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} options={FORM_SHEET} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="ChangeLocation" component={ChangeLocationScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="MyReports" component={MyReportsScreen} />
+          <Stack.Screen name="BlockedEmployers" component={BlockedEmployersScreen} />
         </Stack.Group>
       )}
       <Stack.Group navigationKey={stage}>{null}</Stack.Group>

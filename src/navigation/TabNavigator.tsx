@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
-
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { MyJobsScreen } from '../screens/myJobs/MyJobsScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -11,7 +12,8 @@ export function TabNavigator() {
   useNotificationTaps();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {null}
+      <Tab.Screen name="Jobs" component={JobsScreen} />
+      <Tab.Screen name="MyJobs" component={MyJobsScreen} />
     </Tab.Navigator>
   );
 }
