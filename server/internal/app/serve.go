@@ -11,6 +11,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"rozkaam/server/internal/schedule"
 	"rozkaam/server/internal/store"
 )
 
@@ -59,6 +60,7 @@ func (app *App) Serve(ctx context.Context, listeners Listeners) error {
 	group.Go(func() error { return serveHTTP(ctx, listeners.API, app.Handler, logger) })
 	group.Go(func() error { return serveHTTP(ctx, listeners.Metrics, app.metrics.NewHandler(), logger) })
 	group.Go(func() error { return app.queue.Run(ctx) })
+	group.Go(func() error { return schedule.Run(ctx, logger, app.buildTasks()...) })
 	group.Go(func() error {
 		events.Run(ctx, logger, store.EventHandlers{
 			OnLiveUpdate: app.hub.Publish,
@@ -71,6 +73,14 @@ func (app *App) Serve(ctx context.Context, listeners Listeners) error {
 		"http_addr", listeners.API.Addr().String(), "metrics_addr", listeners.Metrics.Addr().String())
 	defer logger.Info("server stopped")
 	return group.Wait()
+}
+
+func (app *App) buildTasks() []schedule.Task {
+	database := app.options.Store
+	return append(schedule.NewMaintenanceTasks(database),
+		schedule.Task{Name: "sweep_deliveries", Spec: "@every 5s", Run: app.queue.Sweep},
+		schedule.Task{Name: "purge_notifications", Spec: "@hourly", Run: schedule.RepeatInBatches(database.PurgeNotifications)},
+	)
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {

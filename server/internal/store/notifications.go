@@ -60,12 +60,13 @@ func (s *Store) MarkNotificationsRead(ctx context.Context, userID, newestID uuid
 	})
 }
 
-// PurgeOldNotifications deletes the notifications older than model.NotificationRetention.
-func (s *Store) PurgeOldNotifications(ctx context.Context) error {
-	return s.db.WithContext(ctx).Exec(`
-		DELETE FROM notifications
-		WHERE id IN (SELECT id FROM notifications WHERE created_at < ? FOR UPDATE SKIP LOCKED)`,
-		s.now().Add(-model.NotificationRetention)).Error
+// PurgeNotifications deletes up to limit notifications older than model.NotificationRetention, and
+// returns their count.
+func (s *Store) PurgeNotifications(ctx context.Context, limit int) (int, error) {
+	return s.purge(ctx, `
+		DELETE FROM notifications WHERE id = ANY(ARRAY(
+			SELECT id FROM notifications WHERE created_at < ? LIMIT ? FOR UPDATE SKIP LOCKED))`,
+		s.now().Add(-model.NotificationRetention), limit)
 }
 
 func selectVisibleNotifications(tx *gorm.DB, userID uuid.UUID) *gorm.DB {

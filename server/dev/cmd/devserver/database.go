@@ -12,6 +12,7 @@ import (
 
 	"rozkaam/server/internal/app"
 	"rozkaam/server/internal/config"
+	"rozkaam/server/internal/model"
 	"rozkaam/server/internal/store"
 )
 
@@ -32,6 +33,12 @@ func openDatabase(ctx context.Context, settings config.Server, logger *slog.Logg
 func prepareDatabase(ctx context.Context, database *store.Store) error {
 	if err := app.Migrate(ctx, database); err != nil {
 		return err
+	}
+	if err := database.InstallAPIKey(ctx, "dev partner", model.APIKeyRolePartner, partnerKey); err != nil {
+		return fmt.Errorf("install the partner key: %w", err)
+	}
+	if err := database.InstallAPIKey(ctx, "dev moderator", model.APIKeyRoleModerator, moderatorKey); err != nil {
+		return fmt.Errorf("install the moderator key: %w", err)
 	}
 	return nil
 }
