@@ -4,9 +4,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DataProvider } from './contexts/DataProvider';
+import { InviteCodeProvider } from './contexts/InviteCodeContext';
 import { LanguageProvider } from './contexts/LanguageContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { WelcomeProvider } from './contexts/WelcomeContext';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './screens/crash/ErrorBoundary';
 import type { Services } from './services/types';
@@ -26,9 +28,13 @@ export function App({ services }: { services: Services }) {
             <LanguageProvider>
               <ErrorBoundary onError={services.reportCrash}>
                 <ToastProvider>
-                  <DataProvider>
-                    <AppNavigation />
-                  </DataProvider>
+                  <InviteCodeProvider>
+                    <DataProvider>
+                      <WelcomeProvider>
+                        <AppNavigation />
+                      </WelcomeProvider>
+                    </DataProvider>
+                  </InviteCodeProvider>
                 </ToastProvider>
               </ErrorBoundary>
             </LanguageProvider>
