@@ -5,6 +5,10 @@ import {
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
+import { DiaryEntryFormScreen } from '../screens/diary/DiaryEntryFormScreen';
+import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
+import { DiaryPaymentScreen } from '../screens/diary/DiaryPaymentScreen';
+import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { LanguageScreen } from '../screens/onboarding/LanguageScreen';
@@ -61,6 +65,10 @@ export function RootNavigator() {
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="MyReports" component={MyReportsScreen} />
           <Stack.Screen name="BlockedEmployers" component={BlockedEmployersScreen} />
+          <Stack.Screen name="Diary" component={DiaryScreen} />
+          <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+          <Stack.Screen name="DiaryEntryForm" component={DiaryEntryFormScreen} />
+          <Stack.Screen name="DiaryPayment" component={DiaryPaymentScreen} />
         </Stack.Group>
       )}
       <Stack.Group navigationKey={stage}>{null}</Stack.Group>
