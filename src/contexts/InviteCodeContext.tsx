@@ -6,7 +6,7 @@ import type { Services } from '../services/types';
 import { parseInstallReferrer, parseInviteLink } from '../utils/inviteCode';
 import { useServices } from './ServicesContext';
 
-// An empty value records that the install referrer has been read and no code is pending.
+// A JSON string. An empty one records that the install referrer has been read and no code is pending.
 const STORAGE_KEY = 'inviteCode';
 
 interface InviteCodeState {
@@ -18,12 +18,11 @@ interface InviteCodeState {
 const InviteCodeContext = createContext<InviteCodeState | null>(null);
 
 async function findLaunchCode(services: Services): Promise<string> {
-  return (
-    parseInviteLink((await Linking.getInitialURL()) ?? '') ??
-    (await AsyncStorage.getItem(STORAGE_KEY)) ??
-    parseInstallReferrer((await services.getInstallReferrer()) ?? '') ??
-    ''
-  );
+  const linkCode = parseInviteLink((await Linking.getInitialURL()) ?? '');
+  if (linkCode) return linkCode;
+  const storedJson = await AsyncStorage.getItem(STORAGE_KEY);
+  if (storedJson) return JSON.parse(storedJson);
+  return parseInstallReferrer((await services.getInstallReferrer()) ?? '') ?? '';
 }
 
 /** Keeps the code of an opened invite link or a store install across restarts and sign-in. */
@@ -45,8 +44,8 @@ export function InviteCodeProvider({ children }: { children: ReactNode }) {
   }, [services]);
 
   useEffect(() => {
-    if (inviteCode !== undefined)
-      AsyncStorage.setItem(STORAGE_KEY, inviteCode).catch(() => undefined);
+    if (inviteCode === undefined) return;
+    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(inviteCode)).catch(() => undefined);
   }, [inviteCode]);
 
   const state = useMemo(

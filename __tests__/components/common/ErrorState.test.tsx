@@ -4,15 +4,15 @@ import { ApiError } from '../../../src/api/errors';
 import { ErrorState } from '../../../src/components/common/ErrorState';
 import { i18n } from '../../../src/locales';
 
-test('retries after a timeout', () => {
+test('retries after a timeout', async () => {
   const onRetry = jest.fn();
   render(<ErrorState error={new ApiError('timeout')} onRetry={onRetry} />);
-  fireEvent.press(screen.getByRole('button', { name: i18n.t('common.retry') }));
+  fireEvent.press(await screen.findByRole('button', { name: i18n.t('common.retry') }));
   expect(onRetry).toHaveBeenCalledTimes(1);
 });
 
-test('gives the cause and no retry for a missing record', () => {
+test('gives the cause and no retry for a missing record', async () => {
   render(<ErrorState error={new ApiError('not_found', { status: 404 })} onRetry={jest.fn()} />);
-  expect(screen.getByText(i18n.t('errors.not_found'))).toBeOnTheScreen();
+  expect(await screen.findByText(i18n.t('errors.not_found'))).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
 });
