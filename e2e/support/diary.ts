@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { DiaryEntryInput } from '../../src/api/types';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { DiaryEntryInput, Language } from '../../src/api/types';
+import { formatDate } from '../../src/utils/dates';
 import { getIndiaDate, type TestWorker } from './api';
 
 interface EntryContent extends Partial<DiaryEntryInput> {
@@ -41,4 +45,21 @@ export async function createDiaryEntry(worker: TestWorker, content: EntryContent
 export async function listDiaryEntries(worker: TestWorker) {
   const { data } = await worker.api.GET('/diary');
   return data!.items;
+}
+
+export async function openDiary(page: Page, t: TFunction) {
+  await page.getByRole('tab', { name: t('navigation.tabs.Profile') }).click();
+  await page.getByRole('button', { name: t('diary.title') }).click();
+}
+
+export async function openFirstEntry(page: Page, t: TFunction) {
+  await page
+    .getByRole('button', { name: t('diary.earned') })
+    .first()
+    .click();
+}
+
+/** Returns today's button in the calendar. */
+export function getDayButton(page: Page, language: Language) {
+  return page.getByRole('button', { name: new RegExp(`^${formatDate(getIndiaDate(), language)}`) });
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, DiscardChangesSheet, Screen, TextField } from '../../components/common';
 import { AmountField } from '../../components/diary/AmountField';
 import { DeleteButton } from '../../components/diary/DeleteButton';
-import { TradeField } from '../../components/diary/TradeField';
+import { TradeField } from '../../components/common/TradeField';
 import { useDiary } from '../../hooks/useDiary';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useProfile } from '../../hooks/useProfile';
@@ -60,7 +60,9 @@ export function DiaryEntryFormScreen({ navigation, route }: RootScreenProps<'Dia
       <Controller
         control={control}
         name="trade"
-        render={({ field }) => <TradeField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <TradeField label={t('diary.form.trade')} value={field.value} onChange={field.onChange} />
+        )}
       />
       <AmountField
         control={control}
