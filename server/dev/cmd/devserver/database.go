@@ -10,6 +10,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgconn"
 
+	"rozkaam/server/dev/seed"
 	"rozkaam/server/internal/app"
 	"rozkaam/server/internal/config"
 	"rozkaam/server/internal/model"
@@ -30,7 +31,7 @@ func openDatabase(ctx context.Context, settings config.Server, logger *slog.Logg
 	return app.OpenStore(ctx, settings, logger, time.Now)
 }
 
-func prepareDatabase(ctx context.Context, database *store.Store) error {
+func prepareDatabase(ctx context.Context, databaseURL string, database *store.Store) error {
 	if err := app.Migrate(ctx, database); err != nil {
 		return err
 	}
@@ -40,7 +41,7 @@ func prepareDatabase(ctx context.Context, database *store.Store) error {
 	if err := database.InstallAPIKey(ctx, "dev moderator", model.APIKeyRoleModerator, moderatorKey); err != nil {
 		return fmt.Errorf("install the moderator key: %w", err)
 	}
-	return nil
+	return seed.Load(ctx, databaseURL, database, time.Now())
 }
 
 // explainDatabaseError prefixes err with what the developer has to do.

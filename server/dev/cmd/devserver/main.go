@@ -46,7 +46,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer database.Close()
-	if err := prepareDatabase(ctx, database); err != nil {
+	if err := prepareDatabase(ctx, settings.Database.URL, database); err != nil {
 		return err
 	}
 
