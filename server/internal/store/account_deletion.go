@@ -27,7 +27,7 @@ var deletionStatements = []string{
 
 	"UPDATE applications SET status = 'withdrawn' WHERE worker_id = @worker AND status IN ('applied', 'shortlisted')",
 	`UPDATE invitations SET status = 'declined', responded_at = @now
-		WHERE worker_id = @worker AND status = 'pending'`,
+		WHERE worker_id = @worker AND status = 'pending' AND sent_at > @expiryCutoff`,
 
 	"UPDATE reports SET reporter_id = NULL, text = '', idempotency_key = NULL WHERE reporter_id = @worker",
 	"UPDATE wallet_transactions SET worker_id = NULL WHERE worker_id = @worker",
@@ -67,6 +67,7 @@ func eraseWorker(tx *gorm.DB, workerID uuid.UUID) error {
 	arguments := []any{
 		sql.Named("worker", workerID),
 		sql.Named("now", now),
+		sql.Named("expiryCutoff", now.Add(-model.InvitationLifetime)),
 	}
 	for _, statement := range deletionStatements {
 		if err := tx.Exec(statement, arguments...).Error; err != nil {
