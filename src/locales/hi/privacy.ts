@@ -1,4 +1,4 @@
+import notice from '../../../server/internal/pages/privacy/hi.json';
 import type { privacy as english } from '../en/privacy';
-import type { Translation } from '../types';
 
-export const privacy: Translation<typeof english> = {};
+export const privacy: typeof english = { ...notice, contact: 'हमसे संपर्क करें' };

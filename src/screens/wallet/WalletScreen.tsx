@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorKey } from '../../api/errors';
+import { Notice, PagedListView, Screen, Text } from '../../components/common';
+import { BalanceCard } from '../../components/wallet/BalanceCard';
+import { InviteCard } from '../../components/wallet/InviteCard';
+import { TransactionRow } from '../../components/wallet/TransactionRow';
+import { useWallet } from '../../hooks/useWallet';
+import type { SpeechItem } from '../../speech/ReadAloudPlayer';
+
+export function WalletScreen() {
+  const { t } = useTranslation();
+  const { summary, transactions } = useWallet();
+
+  function getSpeech(): SpeechItem[] {
+    if (!summary) {
+      const status = transactions.error
+        ? t(`errors.${getErrorKey(transactions.error)}`)
+        : t('common.loading');
+      return [{ text: t('wallet.title') }, { text: status }];
+    }
+    const spellRupees = (count: number) => t('common.spokenRupees', { count });
+    return [
+      { id: 'balance', text: t('wallet.speech.balance', { amount: spellRupees(summary.balance) }) },
+      { id: 'balance', text: t('wallet.notCash') },
+      { id: 'invite', text: t('wallet.invite.joined', { count: summary.referralCount }) },
+      { id: 'invite', text: t('wallet.speech.invite') },
+      ...(transactions.items ?? []).map(({ id, type, amount }) => ({
+        id,
+        text: `${t(`wallet.types.${type}`)}, ${spellRupees(amount)}`,
+      })),
+    ];
+  }
+
+  return (
+    <Screen title={t('wallet.title')} getSpeech={getSpeech} scroll={false}>
+      <PagedListView
+        list={transactions}
+        getItemId={({ id }) => id}
+        renderItem={({ item }) => <TransactionRow transaction={item} />}
+        header={
+          summary && (
+            <>
+              <BalanceCard balance={summary.balance} />
+              <InviteCard {...summary} />
+              <Text role="heading" variant="subtitle">
+                {t('wallet.history')}
+              </Text>
+            </>
+          )
+        }
+        empty={
+          <Notice icon="receipt" title={t('wallet.emptyTitle')}>
+            {t('wallet.emptyMessage')}
+          </Notice>
+        }
+      />
+    </Screen>
+  );
+}
