@@ -5,6 +5,7 @@ import {
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
+import { AadhaarVerifyScreen } from '../screens/aadhaar/AadhaarVerifyScreen';
 import { DiaryEntryFormScreen } from '../screens/diary/DiaryEntryFormScreen';
 import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { DiaryPaymentScreen } from '../screens/diary/DiaryPaymentScreen';
@@ -16,10 +17,14 @@ import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/onboarding/SignInCodeScreen';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
 import { ChangeLocationScreen } from '../screens/profile/ChangeLocationScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { BlockedEmployersScreen } from '../screens/reports/BlockedEmployersScreen';
 import { MyReportsScreen } from '../screens/reports/MyReportsScreen';
 import { ReportScreen } from '../screens/reports/ReportScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { PrivacyNoticeScreen } from '../screens/settings/PrivacyNoticeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SuspendedScreen } from '../screens/suspension/SuspendedScreen';
 import { radius } from '../theme';
 import { TabNavigator } from './TabNavigator';
@@ -63,15 +68,21 @@ export function RootNavigator() {
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="ChangeLocation" component={ChangeLocationScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="AadhaarVerify" component={AadhaarVerifyScreen} />
           <Stack.Screen name="MyReports" component={MyReportsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BlockedEmployers" component={BlockedEmployersScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Diary" component={DiaryScreen} />
           <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
           <Stack.Screen name="DiaryEntryForm" component={DiaryEntryFormScreen} />
           <Stack.Screen name="DiaryPayment" component={DiaryPaymentScreen} />
         </Stack.Group>
       )}
-      <Stack.Group navigationKey={stage}>{null}</Stack.Group>
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
