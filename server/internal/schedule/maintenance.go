@@ -21,6 +21,7 @@ func NewMaintenanceTasks(database *store.Store) []Task {
 		{Name: "close_ended_jobs", Spec: everyMinute, Run: RepeatInBatches(database.CloseEndedJobs)},
 		{Name: "expire_invitations", Spec: everyMinute, Run: RepeatInBatches(database.ExpireInvitations)},
 		{Name: "purge_sign_in_codes", Spec: everyHour, Run: RepeatInBatches(database.PurgeSignInCodes)},
+		{Name: "purge_aadhaar_challenges", Spec: everyHour, Run: RepeatInBatches(database.PurgeAadhaarChallenges)},
 		{Name: "purge_sessions", Spec: everyHour, Run: RepeatInBatches(database.PurgeSessions)},
 		{Name: "purge_rate_limit_events", Spec: everyHour, Run: RepeatInBatches(database.PurgeRateLimitEvents)},
 	}

@@ -16,6 +16,14 @@ func (s *Store) PurgeSignInCodes(ctx context.Context, limit int) (int, error) {
 		s.now(), limit)
 }
 
+// PurgeAadhaarChallenges deletes up to limit expired challenges and returns their number.
+func (s *Store) PurgeAadhaarChallenges(ctx context.Context, limit int) (int, error) {
+	return s.purge(ctx, `
+		DELETE FROM aadhaar_challenges WHERE user_id = ANY(ARRAY(
+			SELECT user_id FROM aadhaar_challenges WHERE expires_at <= ? LIMIT ? FOR UPDATE SKIP LOCKED))`,
+		s.now(), limit)
+}
+
 // PurgeSessions deletes up to limit expired sessions, with their device tokens, and returns their
 // number. It also locks each user, so that the cascade never waits for an account deletion.
 func (s *Store) PurgeSessions(ctx context.Context, limit int) (int, error) {

@@ -1,0 +1,96 @@
+package api_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"rozkaam/server/internal/api/contract"
+	"rozkaam/server/internal/apitest"
+	"rozkaam/server/internal/model"
+)
+
+func TestSuspensionRefusesTheWorkersNextRequest(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+
+	user := apitest.Decode[contract.ModeratedUser](f.sendModeration("users", f.worker.ID, "suspended"))
+
+	assert.Equal(t, contract.ModeratedUserStatusSuspended, user.Status)
+	f.worker.Get("/jobs").RequireError(model.ErrAccountSuspended)
+}
+
+func TestReinstatementRestoresTheWorkersSession(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.suspendUser(f.worker.ID)
+
+	f.sendModeration("users", f.worker.ID, "active").RequireStatus(http.StatusOK)
+
+	f.worker.Get("/jobs").RequireStatus(http.StatusOK)
+}
+
+func TestSuspensionByAModeratorOutlivesAccountDeletion(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.suspendUser(f.worker.ID)
+	f.deleteWorker()
+
+	_, err := f.Store.CreateSession(t.Context(), f.worker.Phone, nil)
+
+	assert.ErrorIs(t, err, model.ErrAccountSuspended)
+}
+
+func TestReinstatedWorkerCanRegisterAgainAfterDeletion(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.suspendUser(f.worker.ID)
+	f.sendModeration("users", f.worker.ID, "active").RequireStatus(http.StatusOK)
+	f.deleteWorker()
+
+	_, err := f.Store.CreateSession(t.Context(), f.worker.Phone, nil)
+
+	assert.NoError(t, err)
+}
+
+func TestDeletedUserCannotBeReinstated(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.deleteWorker()
+
+	f.sendModeration("users", f.worker.ID, "active").RequireError(model.ErrNotFound)
+}
+
+func TestSuspendedEmployerCannotAct(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	applicationID := f.createApplication()
+	phone := apitest.QueryValue[string](f.Server, "SELECT phone FROM users WHERE id = $1", f.job.EmployerID)
+
+	f.suspendUser(f.job.EmployerID)
+
+	for _, response := range []apitest.Response{
+		f.partner.Post("/partner/employers", apitest.Object{"phone": phone, "name": "New Name"}),
+		f.partner.Post("/partner/jobs", f.newJobInput(nil)),
+		f.partner.Patch(f.getJobPath(), apitest.Object{"dailyWage": 1000}),
+		f.partner.Get(f.getJobPath() + "/candidates"),
+		f.partner.Get(f.getJobPath() + "/workers"),
+		f.sendInvitation(),
+		f.sendDecision(applicationID, "hired"),
+	} {
+		response.RequireError(model.ErrAccountSuspended)
+	}
+}
+
+func TestEmployersInvitationsAreHiddenOnlyDuringTheSuspension(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.createInvitation()
+
+	f.suspendUser(f.job.EmployerID)
+	assert.Empty(t, f.listInvitations().Items)
+
+	f.sendModeration("users", f.job.EmployerID, "active").RequireStatus(http.StatusOK)
+	assert.Equal(t, 1, f.listInvitations().PendingCount)
+}
