@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"rozkaam/server/internal/aadhaar"
-	"rozkaam/server/internal/api/contract"
 	"rozkaam/server/internal/auth"
 	"rozkaam/server/internal/store"
 )
@@ -30,5 +29,4 @@ type Dependencies struct {
 // handler implements the operations, in one file per feature.
 type handler struct {
 	Dependencies
-	contract.StrictServerInterface
 }

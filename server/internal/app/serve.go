@@ -49,7 +49,8 @@ func (app *App) Listen(ctx context.Context) (Listeners, error) {
 // connections and waits for the running requests and tasks. An App serves only once.
 func (app *App) Serve(ctx context.Context, listeners Listeners) error {
 	// The subscription precedes the first request, so that no client misses an update.
-	events, err := app.options.Store.Listen(ctx)
+	// It is bounded by the connect timeout, and a shutdown during it is not a failure.
+	events, err := app.options.Store.Listen(context.WithoutCancel(ctx))
 	if err != nil {
 		return errors.Join(err, listeners.API.Close(), listeners.Metrics.Close())
 	}

@@ -59,6 +59,8 @@ func (listener *Listener) Run(ctx context.Context, logger *slog.Logger, handlers
 }
 
 func (listener *Listener) connect(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
 	conn, err := pgx.ConnectConfig(ctx, listener.config)
 	if err != nil {
 		return err

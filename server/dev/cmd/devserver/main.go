@@ -14,6 +14,7 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"rozkaam/server/dev/fakes"
+	"rozkaam/server/dev/seed"
 	"rozkaam/server/internal/app"
 )
 
@@ -78,7 +79,8 @@ RozKaam dev server: %[1]s
 
   Sign in with any mobile number, such as 98765 43210. No SMS is sent: the code is
   printed here and served at %[1]s/dev/sms?phone=9876543210
+  %[4]s belongs to an employer, so the worker app refuses it.
   Partner API key: %[2]s    Moderation API key: %[3]s
 
-`, baseURL, partnerKey, moderatorKey)
+`, baseURL, partnerKey, moderatorKey, seed.EmployerPhone)
 }
