@@ -29,6 +29,6 @@ func newRootCommand() *cobra.Command {
 		SilenceErrors:     true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newImportLocalitiesCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newImportLocalitiesCommand(), newAPIKeysCommand())
 	return root
 }

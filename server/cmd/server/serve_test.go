@@ -49,7 +49,7 @@ func TestWorkerGoesFromSignInToADeliveredPush(t *testing.T) {
 		return len(deployment.Gorush.ListPushes(worker.DeviceToken)) > 0
 	})
 	push := deployment.Gorush.ListPushes(worker.DeviceToken)[0]
-	assert.Equal(t, "काम का बुलावा आया है", push.Title)
+	assert.Equal(t, "आपको काम पर बुलाया है", push.Title)
 	assert.Equal(t, model.NotificationInvitation, push.Body.Type)
 	assert.Equal(t, jobID, push.Body.JobID.String())
 }
