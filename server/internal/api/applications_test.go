@@ -87,6 +87,19 @@ func TestApplyReturnsTheExistingApplicationAfterTheJobCloses(t *testing.T) {
 	assert.Equal(t, first.ID, apitest.Decode[contract.Application](sendApply(worker, job)).ID)
 }
 
+func TestApplicationReadsAsJobClosedAfterTheLastDay(t *testing.T) {
+	t.Parallel()
+	s := apitest.NewServer(t)
+	worker, job := s.NewWorker(), s.NewJob(func(job *model.Job) { job.DurationDays = 1 })
+	sendApply(worker, job).RequireStatus(200)
+
+	s.Clock.Advance(24 * time.Hour)
+
+	application := apitest.Decode[contract.ApplicationList](worker.Get("/applications")).Items[0]
+	assert.Equal(t, contract.ApplicationStatusJobClosed, application.Status)
+	assert.Equal(t, &application.Status, application.Job.ApplicationStatus)
+}
+
 func TestWithdrawIsIdempotentAndFinal(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)

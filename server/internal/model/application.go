@@ -24,6 +24,15 @@ func (s ApplicationStatus) IsUndecided() bool {
 	return s == ApplicationStatusApplied || s == ApplicationStatusShortlisted
 }
 
+// Resolve returns job_closed for an undecided status when the job is not open, and s otherwise.
+// The stored status of an application to a job that has just ended lags until the scheduler runs.
+func (s ApplicationStatus) Resolve(jobStatus JobStatus) ApplicationStatus {
+	if s.IsUndecided() && jobStatus != JobStatusOpen {
+		return ApplicationStatusJobClosed
+	}
+	return s
+}
+
 // Application is a worker's request for a job. AgreedWage is set at the hire.
 type Application struct {
 	ID         uuid.UUID
@@ -38,6 +47,12 @@ type Application struct {
 type ApplicationListing struct {
 	Application
 	Job JobListing
+}
+
+// NewApplicationListing returns the listing of application, with its status resolved against job.
+func NewApplicationListing(application Application, job JobListing) ApplicationListing {
+	application.Status = application.Status.Resolve(job.Status)
+	return ApplicationListing{Application: application, Job: job}
 }
 
 // Engagement returns the site details, or nil unless the worker is hired.

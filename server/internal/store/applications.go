@@ -43,14 +43,15 @@ func (s *Store) WithdrawApplication(ctx context.Context, workerID, jobID uuid.UU
 		if err != nil {
 			return translateNotFound(err)
 		}
-		if !application.Status.IsUndecided() && application.Status != model.ApplicationStatusWithdrawn {
-			return model.ErrApplicationFinal
-		}
-		if err := tx.Model(&application).Update("status", model.ApplicationStatusWithdrawn).Error; err != nil {
+		if listing, err = loadApplicationListing(tx, application); err != nil {
 			return err
 		}
-		listing, err = loadApplicationListing(tx, application)
-		return err
+		if !listing.Status.IsUndecided() && listing.Status != model.ApplicationStatusWithdrawn {
+			return model.ErrApplicationFinal
+		}
+		listing.Status = model.ApplicationStatusWithdrawn
+		listing.Job.ApplicationStatus = new(listing.Status)
+		return tx.Model(&application).Update("status", listing.Status).Error
 	})
 	return listing, err
 }
@@ -80,7 +81,7 @@ func (s *Store) ListApplications(
 	}
 	listings := make([]model.ApplicationListing, len(page.Items))
 	for index, application := range page.Items {
-		listings[index] = model.ApplicationListing{Application: application, Job: jobs[application.JobID]}
+		listings[index] = model.NewApplicationListing(application, jobs[application.JobID])
 	}
 	return model.Page[model.ApplicationListing]{Items: listings, NextCursor: page.NextCursor}, nil
 }
@@ -126,5 +127,5 @@ func checkJobAcceptsWorker(tx *gorm.DB, workerID uuid.UUID, job model.Job) error
 
 func loadApplicationListing(tx *gorm.DB, application model.Application) (model.ApplicationListing, error) {
 	job, err := loadJobListing(tx, application.WorkerID, application.JobID)
-	return model.ApplicationListing{Application: application, Job: job}, err
+	return model.NewApplicationListing(application, job), err
 }

@@ -60,6 +60,9 @@ func loadJobListings(tx *gorm.DB, workerID uuid.UUID, jobIDs []uuid.UUID) (map[u
 	listings := make(map[uuid.UUID]model.JobListing, len(rows))
 	for _, row := range rows {
 		row.Status = row.StatusAt(tx.NowFunc())
+		if row.ApplicationStatus != nil {
+			row.ApplicationStatus = new(row.ApplicationStatus.Resolve(row.Status))
+		}
 		home := model.Position{Lat: row.HomeLat, Lng: row.HomeLng}
 		listings[row.ID] = model.JobListing{
 			Job:               row.Job,

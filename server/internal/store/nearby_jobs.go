@@ -20,18 +20,19 @@ func (s *Store) ListNearbyJobs(
 		}
 		query.startAfter(cursor)
 	}
-	rows, err := s.pool.Query(ctx, `
+	statement := `
 		SELECT job.id, job.employer_id, employers.name, employers.verified, job.title, job.trade,
 			job.description, job.daily_wage, job.lat, job.lng, job.locality, job.start_date,
 			job.duration_days, job.created_at, job.distance_km,
 			(SELECT status FROM applications WHERE job_id = job.id AND worker_id = @worker)
-		FROM (`+query.buildNearestSQL(request.Limit+1)+`) job
+		FROM (` + query.buildNearestSQL(request.Limit+1) + `) job
 		JOIN employers ON employers.id = job.employer_id
-		ORDER BY job.distance_km, job.id`, query.args)
-	if err != nil {
-		return model.Page[model.JobListing]{}, err
-	}
-	jobs, err := pgx.AppendRows(make([]model.JobListing, 0, request.Limit+1), rows, scanNearbyJob)
+		ORDER BY job.distance_km, job.id`
+	jobs := make([]model.JobListing, 0, request.Limit+1)
+	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+		jobs, err = pgx.AppendRows(jobs, rows, scanNearbyJob)
+		return err
+	})
 	if err != nil {
 		return model.Page[model.JobListing]{}, err
 	}
@@ -57,7 +58,11 @@ func scanNearbyJob(row pgx.CollectableRow) (model.JobListing, error) {
 func (s *Store) CountNearbyJobs(ctx context.Context, search model.JobSearch, maxCount int) (int, error) {
 	query := newNearbyQuery(search, s.now())
 	var count int
-	err := s.pool.QueryRow(ctx, "SELECT count(*) FROM ("+query.buildCandidatesSQL(maxCount)+") job", query.args).Scan(&count)
+	statement := "SELECT count(*) FROM (" + query.buildCandidatesSQL(maxCount) + ") job"
+	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+		count, err = pgx.CollectExactlyOneRow(rows, pgx.RowTo[int])
+		return err
+	})
 	return count, err
 }
 
@@ -65,10 +70,13 @@ func (s *Store) CountNearbyJobs(ctx context.Context, search model.JobSearch, max
 func (s *Store) SampleWages(ctx context.Context, search model.JobSearch, sampleSize int) (model.WageSample, error) {
 	query := newNearbyQuery(search, s.now())
 	var sample model.WageSample
-	err := s.pool.QueryRow(ctx, `
-		SELECT coalesce(round(percentile_cont(0.5) WITHIN GROUP (ORDER BY daily_wage)::numeric), 0)::int,
-			count(*), count(DISTINCT employer_id)
-		FROM (`+query.buildNearestSQL(sampleSize)+`) job`, query.args,
-	).Scan(&sample.MedianWage, &sample.JobCount, &sample.EmployerCount)
+	statement := `
+		SELECT coalesce(round(percentile_cont(0.5) WITHIN GROUP (ORDER BY daily_wage)::numeric), 0)::int AS median_wage,
+			count(*) AS job_count, count(DISTINCT employer_id) AS employer_count
+		FROM (` + query.buildNearestSQL(sampleSize) + `) job`
+	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+		sample, err = pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[model.WageSample])
+		return err
+	})
 	return sample, err
 }

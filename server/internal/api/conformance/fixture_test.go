@@ -67,7 +67,7 @@ func newFixture(s *apitest.Server) fixture {
 		},
 		valuesByName: map[string]any{
 			"phone": s.NewPhone(), "contactPhone": s.NewPhone(), "code": "123456", "number": "999941057058",
-			"reportingTime": "08:30", "date": today, "startDate": today, "q": "Patna",
+			"reportingTime": "08:30", "date": today, "startDate": today, "q": "Patna", "token": strings.Repeat("ab", 32),
 			"employerId": job.EmployerID, "targetId": job.ID, "workerId": worker.ID,
 			"newestId": notification.ID, "paymentId": paymentID,
 		},

@@ -30,8 +30,10 @@ CREATE TABLE jobs (
 );
 CREATE INDEX jobs_open_location ON jobs USING gist (point(lng, lat), daily_wage)
     WHERE status = 'open';
+-- Only a query that filters by trade implies "trade IS NOT NULL". The planner would otherwise pick
+-- this index for other queries too, at an equal estimated cost, and search it once per trade.
 CREATE INDEX jobs_open_trade_location ON jobs USING gist (trade, point(lng, lat), daily_wage)
-    WHERE status = 'open';
+    WHERE status = 'open' AND trade IS NOT NULL;
 CREATE INDEX jobs_open_last_date ON jobs (last_date) WHERE status = 'open';
 CREATE INDEX jobs_employer ON jobs (employer_id, created_at, id);
 
