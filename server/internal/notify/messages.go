@@ -15,14 +15,14 @@ type pushText struct{ title, body string }
 // pushTexts name no person, employer or place, because a lock screen is public on a shared phone.
 var pushTexts = map[model.Language]map[model.NotificationType]pushText{
 	model.LanguageEnglish: {
-		model.NotificationInvitation:    {"You are invited to work", "{wage} a day. Tap to accept or decline."},
+		model.NotificationInvitation:    {"You are invited to a job", "{wage} a day. Tap to accept or decline."},
 		model.NotificationShortlisted:   {"You are shortlisted", "The employer is considering you for the job."},
-		model.NotificationHired:         {"You got the job", "Tap to see the address, time and phone number."},
-		model.NotificationRejected:      {"Not selected this time", "Tap to see your applications."},
-		model.NotificationJobCancelled:  {"Your job is cancelled", "Tap to check before you go to the site."},
-		model.NotificationReportOutcome: {"We have checked your report", "Tap to see the result."},
+		model.NotificationHired:         {"You are hired", "Tap to see the address, time and phone number."},
+		model.NotificationRejected:      {"You were not chosen this time", "Tap to see your applications."},
+		model.NotificationJobCancelled:  {"Your job was cancelled", "Tap to check before you go to the site."},
+		model.NotificationReportOutcome: {"Your report has an answer", "Tap to see the result."},
 		model.NotificationReferral:      {"Your friend has joined", "They joined RozKaam with your invite."},
-		model.NotificationJobAlert:      {"New work near you", "{wage} a day. Tap to see and apply."},
+		model.NotificationJobAlert:      {"New job near you", "{wage} a day. Tap to see and apply."},
 	},
 	model.LanguageHindi: {
 		model.NotificationInvitation:    {"आपको काम पर बुलाया है", "दिहाड़ी {wage}। हाँ या ना कहने के लिए दबाएँ।"},
@@ -31,7 +31,7 @@ var pushTexts = map[model.Language]map[model.NotificationType]pushText{
 		model.NotificationRejected:      {"इस बार आप नहीं चुने गए", "अपनी अर्ज़ियाँ देखने के लिए दबाएँ।"},
 		model.NotificationJobCancelled:  {"आपका काम रद्द हो गया", "साइट पर जाने से पहले यहाँ दबाकर देख लें।"},
 		model.NotificationReportOutcome: {"आपकी शिकायत का जवाब आया", "नतीजा देखने के लिए दबाएँ।"},
-		model.NotificationReferral:      {"आपके साथी जुड़ गए", "वे आपके लिंक से रोज़काम पर आए हैं।"},
+		model.NotificationReferral:      {"आपके साथी जुड़ गए", "वे आपके लिंक से RozKaam पर आए हैं।"},
 		model.NotificationJobAlert:      {"आपके पास में नया काम", "दिहाड़ी {wage}। देखने और अर्ज़ी देने के लिए दबाएँ।"},
 	},
 }
