@@ -3,12 +3,10 @@ import { useMemo } from 'react';
 
 import { unwrap, type ApiClient } from '../api/client';
 import { isConnectionError } from '../api/errors';
-import type { PagedData } from '../api/pages';
 import { JOB_LISTS_QUERY_KEY } from '../api/queryKeys';
 import type { Job } from '../api/types';
 import { useApi } from '../contexts/ApiContext';
 import { filterCachedJobs, type JobFilters } from '../offline/cachedJobs';
-import { patchQueries } from '../offline/queryClient';
 import { useIsOnline } from './useIsOnline';
 import { createPagedQuery, usePagedList, type PagedList } from './usePagedList';
 
@@ -30,10 +28,6 @@ export function createJobsQuery(api: ApiClient, filters: JobFilters) {
   };
 }
 
-function keepFirstPage({ pages, pageParams }: PagedData<Job>): PagedData<Job> {
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-}
-
 /** Lists nearby jobs. Offline, filters that were never loaded are applied to the cached lists. */
 export function useJobs(filters: JobFilters): PagedList<Job> {
   const queryClient = useQueryClient();
@@ -48,10 +42,9 @@ export function useJobs(filters: JobFilters): PagedList<Job> {
     [needsCachedJobs, queryClient, radius, trade, minWage],
   );
 
-  function refresh() {
-    // A refetch requests every loaded page again, and a pull happens at the top of the list.
-    if (isOnline) patchQueries(queryClient, query.queryKey, keepFirstPage, { exact: true });
-    return list.refresh();
+  // A plain refetch requests every loaded page, but a pull happens at the top of the list.
+  async function refresh() {
+    await queryClient.infiniteQuery({ ...query, pages: 1, staleTime: 0 }).catch(() => undefined);
   }
 
   return { ...list, items: list.items ?? cachedJobs, refresh };

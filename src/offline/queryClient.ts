@@ -36,9 +36,8 @@ export function patchQueries<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   update: (data: Data) => Data,
-  { exact = false } = {},
 ): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey, exact })) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     const { data, dataUpdatedAt, isInvalidated } = query.state;
     if (data === undefined) continue;
     queryClient.setQueryData(query.queryKey, update(data as Data), { updatedAt: dataUpdatedAt });
