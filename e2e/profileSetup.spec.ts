@@ -7,12 +7,9 @@ import {
   fillSetupSteps,
   getButton,
   getField,
+  getProfile,
   signIn,
 } from './support/onboarding';
-
-async function getProfile(worker: TestWorker) {
-  return (await worker.api.GET('/profile')).data!;
-}
 
 test('a new number signs up, sees the bonus and lands on Jobs', async ({
   page,

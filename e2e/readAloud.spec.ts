@@ -24,7 +24,7 @@ test('the code screen speaks neither the code nor the number', async ({ page, t,
   await expect
     .poll(speech.getSpokenTexts)
     .toEqual([
-      'Enter the code from your SMS.',
+      'Enter the code\nfrom your SMS.',
       'Never tell this code to anyone, even an employer.',
     ]);
 });
@@ -84,4 +84,22 @@ test('a list scrolls to the card that is being read and highlights it', async ({
   const highlight = page.getByTestId('spoken-highlight');
   await expect(highlight).toBeInViewport({ ratio: 0.9 });
   await expect(highlight.locator('..')).toContainText('₹707');
+});
+
+test('the trade grid scrolls to the trade that is being read', async ({ page, t, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 560 });
+  const speech = await recordSpeech(page, { holdUtterances: true });
+  await openApp({ worker: await signInByApi() });
+  await getField(page, t('onboarding.fields.name')).fill('Ramesh');
+  await continueToStep(page, t, 'Trade');
+
+  await getButton(page, t('common.readAloud.start')).click();
+  await expect(async () => {
+    await speech.finishUtterance();
+    expect((await speech.getSpokenTexts()).at(-1)).toBe('Driver');
+  }).toPass({ intervals: [100] });
+
+  await expect(
+    page.getByRole('radio', { name: 'Driver' }).getByTestId('spoken-highlight'),
+  ).toBeInViewport({ ratio: 0.9 });
 });

@@ -2,7 +2,20 @@ import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Position } from '../../src/services/types';
-import { getSmsCode } from './api';
+import { getSmsCode, type TestWorker } from './api';
+import { runSql } from './database';
+
+export async function getProfile(worker: TestWorker) {
+  return (await worker.api.GET('/profile')).data!;
+}
+
+export async function markVerified(worker: TestWorker) {
+  await runSql(
+    `UPDATE worker_profiles SET aadhaar_verified = true, aadhaar_last4 = '7058', verified_at = now()
+     WHERE user_id = $1`,
+    [worker.userId],
+  );
+}
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });

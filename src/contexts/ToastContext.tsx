@@ -19,6 +19,8 @@ interface Toasts {
   /** Describes error, and offers onRetry when repeating the action can succeed. */
   showErrorToast(error: unknown, onRetry?: () => unknown): void;
   hideToast(): void;
+  /** Hides a toast that has an action, which belongs to the screen that showed it. */
+  hideActionToast(): void;
 }
 
 const ToastContext = createContext<Toasts | null>(null);
@@ -50,6 +52,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
               : undefined,
         }),
       hideToast: () => setContent(null),
+      hideActionToast: () => setContent((current) => (current?.action ? null : current)),
     }),
     [],
   );

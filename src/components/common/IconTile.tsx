@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, sizes, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
-const iconSizes = { sm: 'md', md: 'lg', lg: 'xl', xl: 'xxl' } as const;
+const iconSizes = { sm: 'lg', md: 'lg', lg: 'xl', xl: 'xxl' } as const;
 
 interface IconTileProps {
   icon: IconName;

@@ -30,6 +30,6 @@ export function Intro({ title, message, icon, tone = 'info' }: IntroProps) {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xs },
+  intro: { gap: spacing.xs, marginBottom: spacing.xs },
   picture: { marginVertical: spacing.sm },
 });

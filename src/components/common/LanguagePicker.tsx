@@ -32,7 +32,7 @@ export function LanguagePicker({ value, onChange }: LanguagePickerProps) {
               {t('common.languageLetter', { lng: language })}
             </Text>
           </View>
-          <Text variant="subtitle" style={styles.name}>
+          <Text variant="title" style={styles.name}>
             {t('common.languageName', { lng: language })}
           </Text>
           <RadioMark selected={language === value} />

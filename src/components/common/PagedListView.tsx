@@ -74,7 +74,8 @@ export function PagedListView<Item>({
       keyExtractor={getItemId}
       initialNumToRender={6}
       windowSize={7}
-      onEndReached={() => loadMore?.()}
+      // After a failure the footer changes height, which would report the end again in a loop.
+      onEndReached={error ? undefined : () => loadMore?.()}
       onEndReachedThreshold={1}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength })

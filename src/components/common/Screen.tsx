@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ReadAloudContext } from '../../speech/ReadAloudContext';
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
 import { useOwnReadAloudPlayer } from '../../speech/useOwnReadAloudPlayer';
 import { borderWidths, colors, spacing } from '../../theme';
 import { ReadAloudButton } from './ReadAloudButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollBody } from './ScrollBody';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Returns what the read-aloud button speaks. It is called at the tap. */
@@ -38,7 +38,6 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const player = useOwnReadAloudPlayer();
-  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already covers the bottom inset.
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
@@ -59,15 +58,9 @@ export function Screen({
         />
         {subheader ? <View style={styles.subheader}>{subheader}</View> : null}
         {scroll ? (
-          <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            style={styles.body}
-            contentContainerStyle={styles.content}
-          >
+          <ScrollBody footerHeight={footer ? footerHeight : 0} onRefresh={onRefresh}>
             {children}
-          </KeyboardAwareScrollView>
+          </ScrollBody>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
@@ -90,7 +83,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   subheader: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.page,

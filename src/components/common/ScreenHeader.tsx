@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -29,6 +29,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />}
+      {!onBack && headerCenter ? <View style={styles.backSpace} /> : null}
       <View style={[styles.content, !!headerCenter && styles.centered]}>
         {headerCenter ?? headerLeft}
         {title ? (
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  backSpace: { width: sizes.touchTarget },
   content: { flex: 1 },
   centered: { alignItems: 'center' },
   actions: { flexDirection: 'row', gap: spacing.sm },

@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
@@ -20,6 +21,7 @@ export function Sheet({ visible, ...props }: SheetProps) {
 }
 
 function OpenSheet({ onClose, title, headerRight, children }: Omit<SheetProps, 'visible'>) {
+  const { t } = useTranslation();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => sheetRef.current?.show(), []);
@@ -29,6 +31,7 @@ function OpenSheet({ onClose, title, headerRight, children }: Omit<SheetProps, '
       ref={sheetRef}
       gestureEnabled
       onClose={() => onClose()}
+      backdropProps={{ 'aria-label': t('common.close') }}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={opacities.scrim}
       containerStyle={styles.sheet}

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useFormContext, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
 import type { ProfileFormValues } from '../../utils/profileForm';
@@ -28,7 +29,9 @@ export function useContinueSetup(step: SetupStepName) {
   const nextStep = SETUP_STEPS[SETUP_STEPS.indexOf(step) + 1];
   return async () => {
     const isValid = await trigger(stepFields[step], { shouldFocus: true });
-    if (isValid && nextStep) navigation.navigate(nextStep);
+    if (!isValid || !nextStep) return;
+    Keyboard.dismiss();
+    navigation.navigate(nextStep);
   };
 }
 
@@ -47,6 +50,7 @@ export function SetupStep({ step, icon, message, getSpeech, footer, children }: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const continueSetup = useContinueSetup(step);
+  const { getFieldState } = useFormContext<ProfileFormValues>();
   const progress = { step: SETUP_STEPS.indexOf(step) + 1, total: SETUP_STEPS.length };
   const title = t(`onboarding.setup.${step}.title`);
 
@@ -56,6 +60,7 @@ export function SetupStep({ step, icon, message, getSpeech, footer, children }: 
       headerCenter={<HeaderPill label={t('onboarding.setup.progress', progress)} />}
       subheader={<ProgressSegments total={progress.total} completed={progress.step} />}
       getSpeech={() => [
+        ...stepFields[step].map((name) => ({ text: getFieldState(name).error?.message ?? '' })),
         { text: t('onboarding.setup.spokenProgress', progress) },
         { text: title },
         { text: t(`onboarding.setup.${step}.speech`) },

@@ -22,11 +22,11 @@ export const onboarding = {
       notDigits: 'Use digits only.',
       tooShort: 'Enter all 10 digits.',
       tooLong: 'That is more than 10 digits.',
-      notMobile: 'An Indian mobile number starts with 6, 7, 8 or 9.',
+      notMobile: 'A mobile number starts with 6, 7, 8 or 9.',
     },
   },
   code: {
-    title: 'Enter the code from your SMS.',
+    title: 'Enter the code\nfrom your SMS.',
     sentTo: 'Sent to',
     label: '6-digit code',
     changeNumber: 'Change number',
@@ -53,7 +53,7 @@ export const onboarding = {
       speech: 'Tap the picture of your work.',
     },
     Experience: {
-      title: 'Your experience and wage',
+      title: 'Experience and wage',
       speech:
         'Set how many years you have worked, and the wage you expect for a day. Use the plus and minus buttons.',
     },
@@ -96,7 +96,6 @@ export const onboarding = {
     wageGuide: 'Jobs near you in this work usually pay {{wage}} a day.',
   },
   location: {
-    title: 'Your home area',
     privacy: 'Employers never see where you live.',
     useDevice: 'Use my location',
     useDeviceHint: 'Best when you are at home',
@@ -113,7 +112,7 @@ export const onboarding = {
     noMatchName: 'Try your PIN code or the nearest town.',
     noMatchPin: 'Check the PIN code, or try the name of the nearest town.',
     required: 'Use your location, or choose a place from the list.',
-    chosen: 'We will show jobs near this place',
+    chosen: 'Home location is set',
     defaultLabel: 'My area',
     label: 'Name of your area',
     labelRequired: 'Enter a name for your area.',

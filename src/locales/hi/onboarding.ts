@@ -25,7 +25,7 @@ export const onboarding: Translation<typeof english> = {
       notDigits: 'सिर्फ़ अंक लिखें।',
       tooShort: 'पूरे 10 अंक लिखें।',
       tooLong: 'इसमें 10 से ज़्यादा अंक हैं।',
-      notMobile: 'भारत का मोबाइल नंबर 6, 7, 8 या 9 से शुरू होता है।',
+      notMobile: 'मोबाइल नंबर 6, 7, 8 या 9 से शुरू होता है।',
     },
   },
   code: {
@@ -95,7 +95,6 @@ export const onboarding: Translation<typeof english> = {
     wageGuide: 'आपके पास इस काम की आम दिहाड़ी {{wage}} है।',
   },
   location: {
-    title: 'आपके घर का इलाका',
     privacy: 'काम देने वालों को आपका घर नहीं दिखता।',
     useDevice: 'मेरी लोकेशन लें',
     useDeviceHint: 'घर पर हों तो सबसे अच्छा',
@@ -112,7 +111,7 @@ export const onboarding: Translation<typeof english> = {
     noMatchName: 'अपना पिन कोड या पास के शहर का नाम लिखकर देखें।',
     noMatchPin: 'पिन कोड जाँचें, या पास के शहर का नाम लिखकर देखें।',
     required: 'अपनी लोकेशन लें, या सूची से जगह चुनें।',
-    chosen: 'इस जगह के पास का काम दिखाएँगे',
+    chosen: 'घर की जगह चुन ली गई है',
     defaultLabel: 'मेरा इलाका',
     label: 'आपके इलाके का नाम',
     labelRequired: 'अपने इलाके का नाम लिखें।',

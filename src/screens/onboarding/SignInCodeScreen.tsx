@@ -69,7 +69,7 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
       }
     >
       <View>
-        <Intro icon="chatbubble-ellipses" title={t('onboarding.code.title')} />
+        <Intro icon="chatbox-ellipses" title={t('onboarding.code.title')} />
         <View style={styles.recipient}>
           <Text tone="secondary">
             {t('onboarding.code.sentTo')} <Text bold>{formatPhone(phone)}</Text>
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginVertical: spacing.xs,
+    marginBottom: spacing.xs,
   },
   change: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -21,7 +21,7 @@ export function NameStep({ resumeStepIndex }: { resumeStepIndex: number }) {
 
   return (
     <SetupStep step="Name" icon="person">
-      <NameField onSubmitEditing={continueSetup} />
+      <NameField autoFocus={resumeStepIndex === 0} onSubmitEditing={continueSetup} />
       <SetupSignOutButton />
     </SetupStep>
   );

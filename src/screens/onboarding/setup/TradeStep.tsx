@@ -1,17 +1,33 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SetupStep } from '../../../components/onboarding/SetupStep';
-import { TradeGridField } from '../../../components/profileForm/TradeGridField';
+import { Button, FieldError, TradePicker } from '../../../components/common';
+import { SetupStep, useContinueSetup } from '../../../components/onboarding/SetupStep';
+import { OtherTradeField } from '../../../components/profileForm/OtherTradeField';
+import type { ProfileFormValues } from '../../../utils/profileForm';
 import { TRADES } from '../../../utils/trades';
 
 export function TradeStep() {
   const { t } = useTranslation();
+  const continueSetup = useContinueSetup('Trade');
+  const { field, fieldState } = useController<ProfileFormValues, 'trade'>({
+    name: 'trade',
+    rules: { required: t('onboarding.fields.tradeRequired') },
+  });
+
   return (
     <SetupStep
       step="Trade"
       getSpeech={() => TRADES.map((trade) => ({ id: trade, text: t(`trades.${trade}`) }))}
+      footer={
+        <>
+          <FieldError message={fieldState.error?.message} />
+          <Button label={t('common.continue')} onPress={continueSetup} />
+        </>
+      }
     >
-      <TradeGridField />
+      <TradePicker value={field.value} onChange={field.onChange} />
+      <OtherTradeField />
     </SetupStep>
   );
 }
