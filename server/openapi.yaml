@@ -397,6 +397,7 @@ paths:
       operationId: listInvitations
       tags: [jobs]
       summary: List pending invitations, then the others of the last 30 days
+      description: An accepted invitation stays listed until its job ends.
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -450,7 +451,7 @@ paths:
       summary: Report a job or an employer
       description: >-
         Returns the existing report when the worker has an open one for the target, or has used
-        this Idempotency-Key.
+        this Idempotency-Key. Returns rate_limited after 20 reports in a day.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -797,7 +798,7 @@ paths:
       tags: [partner]
       summary: Shortlist, hire or reject an applicant
       description: >-
-        Errors are invalid_transition and, for a hire, site_details_required.
+        Errors are invalid_transition, worker_unavailable and, for a hire, site_details_required.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'

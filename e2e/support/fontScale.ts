@@ -5,6 +5,12 @@ import type { Page } from '@playwright/test';
  * `allowFontScaling` and `maxFontSizeMultiplier` from the component that rendered each element.
  */
 export async function emulateFontScale(page: Page, fontScale: number) {
+  // react-native-web's Dimensions reports a constant scale, which layouts read.
+  await page.route('**/*.bundle?*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale: 1,', `fontScale: ${fontScale},`);
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
   await page.addInitScript((systemScale) => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`
