@@ -28,9 +28,12 @@ const settings: BuildSettings = {
   hasFirebase: { android: Boolean(GOOGLE_SERVICES_JSON), ios: Boolean(GOOGLE_SERVICE_INFO_PLIST) },
 };
 
-const firebasePlugins =
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> =
   settings.hasFirebase.android || settings.hasFirebase.ios
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    ? [
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+        '@react-native-firebase/crashlytics',
+      ]
     : [];
 
 const config: ExpoConfig = {
@@ -95,6 +98,14 @@ const config: ExpoConfig = {
       {
         androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: { enableMinifyInReleaseBuilds: true, enableShrinkResourcesInReleaseBuilds: true },
+        // Firebase needs frameworks and Google Maps is a static library. That excludes SPM.
+        ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
       },
     ],
     ...firebasePlugins,
