@@ -15,6 +15,8 @@ import (
 
 const (
 	requestIDHeader = "X-Request-Id"
+	// statusClientClosedRequest keeps a phone's lost connection from counting as a server error.
+	statusClientClosedRequest = 499
 	// The keys under which writeError passes its details to logRequests.
 	errorCodeKey  = "errorCode"
 	errorCauseKey = "errorCause"
@@ -26,7 +28,7 @@ type RequestObserver func(method, route string, status int, duration time.Durati
 // logRequests logs the route pattern and never the URL, which can hold coordinates or a search.
 func logRequests(logger *slog.Logger, observe RequestObserver) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		start := time.Now()
+		start, connectionContext := time.Now(), c.Request.Context()
 		requestID := rand.Text()
 		c.Header(requestIDHeader, requestID)
 
@@ -36,6 +38,9 @@ func logRequests(logger *slog.Logger, observe RequestObserver) gin.HandlerFunc {
 		method, route, status := c.Request.Method, c.FullPath(), c.Writer.Status()
 		if route == "" {
 			method, route = "ANY", "unmatched"
+		}
+		if status >= http.StatusInternalServerError && connectionContext.Err() != nil {
+			status = statusClientClosedRequest
 		}
 		attributes := []slog.Attr{
 			slog.String("request_id", requestID),
@@ -54,7 +59,7 @@ func logRequests(logger *slog.Logger, observe RequestObserver) gin.HandlerFunc {
 		if status >= http.StatusInternalServerError {
 			level = slog.LevelError
 		}
-		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+		logger.LogAttrs(connectionContext, level, "request", attributes...)
 		if observe != nil {
 			observe(method, route, status, duration)
 		}

@@ -4,6 +4,8 @@ import (
 	"compress/gzip"
 	"context"
 	"io"
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -60,6 +62,20 @@ func TestAccessLogHasTheRequestIDOfTheResponse(t *testing.T) {
 	requestID := s.NewWorker().Get("/jobs").Header.Get("X-Request-Id")
 
 	assert.Contains(t, s.Logs.String(), "request_id="+requestID+" method=GET route=/jobs status=200")
+}
+
+func TestClientDisconnectionIsNotLoggedAsAServerError(t *testing.T) {
+	t.Parallel()
+	s := apitest.NewServer(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	request := httptest.NewRequestWithContext(ctx, http.MethodGet, "/jobs", nil)
+	request.Header.Set("Authorization", "Bearer "+s.NewWorker().Token)
+
+	cancel()
+	s.Handler.ServeHTTP(httptest.NewRecorder(), request)
+
+	assert.Contains(t, s.Logs.String(), "route=/jobs status=499")
+	assert.NotContains(t, s.Logs.String(), "level=ERROR")
 }
 
 func TestLogsHoldNoPhoneCodeTokenOrCoordinates(t *testing.T) {

@@ -27,7 +27,7 @@ func (s *Service) RequestCode(ctx context.Context, typedPhone string, language m
 	if err != nil {
 		return err
 	}
-	receipt, err := s.config.Store.ConsumeRateLimits(ctx, s.buildSendLimits(phone, clientIP)...)
+	receipt, err := s.consumeSendLimits(ctx, phone, clientIP)
 	if err != nil {
 		return err
 	}

@@ -1,10 +1,12 @@
 package auth
 
 import (
+	"context"
 	"net/netip"
 	"time"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/store"
 )
 
 // ResendInterval is the wait between two codes for one number, while the first is unused.
@@ -16,6 +18,14 @@ const (
 	dailySendsPerNumber  = 10
 	ipv6SubscriberBits   = 64
 )
+
+func (s *Service) consumeSendLimits(ctx context.Context, phone, clientIP string) (store.RateLimitReceipt, error) {
+	if err := s.limitSemaphore.Acquire(ctx, 1); err != nil {
+		return store.RateLimitReceipt{}, err
+	}
+	defer s.limitSemaphore.Release(1)
+	return s.config.Store.ConsumeRateLimits(ctx, s.buildSendLimits(phone, clientIP)...)
+}
 
 func (s *Service) buildSendLimits(phone, clientIP string) []model.RateLimit {
 	return []model.RateLimit{

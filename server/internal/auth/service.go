@@ -41,6 +41,9 @@ type Service struct {
 	// bcryptSemaphore limits hashing to a quarter of the CPUs, so that a burst of sign-ins does
 	// not delay other requests.
 	bcryptSemaphore *semaphore.Weighted
+	// limitSemaphore admits one send-limit check at a time. The daily total's lock serialises them
+	// anyway, and a request that waits here holds no database connection.
+	limitSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service.
@@ -48,6 +51,7 @@ func NewService(config Config) *Service {
 	return &Service{
 		config:          config,
 		bcryptSemaphore: semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/4))),
+		limitSemaphore:  semaphore.NewWeighted(1),
 	}
 }
 
