@@ -17,6 +17,8 @@ export const DEFAULT_JOB_FILTERS: JobFilters = { radius: 10 };
 /** New jobs send no live update, so job queries go stale sooner than the others. */
 export const JOBS_STALE_TIME_MS = 60 * 1000;
 
+const JOB_COUNTS_QUERY_KEY = ['jobs', 'count'] as const;
+
 export function createJobsQuery(api: ApiClient, filters: JobFilters) {
   return {
     ...createPagedQuery([...JOB_LISTS_QUERY_KEY, filters], (cursor, signal) =>
@@ -44,6 +46,7 @@ export function useJobs(filters: JobFilters): PagedList<Job> {
 
   // A plain refetch requests every loaded page, but a pull happens at the top of the list.
   async function refresh() {
+    void queryClient.invalidateQueries({ queryKey: JOB_COUNTS_QUERY_KEY });
     await queryClient.infiniteQuery({ ...query, pages: 1, staleTime: 0 }).catch(() => undefined);
   }
 
@@ -53,9 +56,9 @@ export function useJobs(filters: JobFilters): PagedList<Job> {
 export function useJobCount(filters: JobFilters) {
   const api = useApi();
   return useQuery({
-    queryKey: ['jobs', 'count', filters],
+    queryKey: [...JOB_COUNTS_QUERY_KEY, filters],
     queryFn: ({ signal }) => unwrap(api.GET('/jobs/count', { params: { query: filters }, signal })),
     staleTime: JOBS_STALE_TIME_MS,
-    meta: { persist: true },
+    meta: { persist: true, suppressErrorToast: true },
   }).data;
 }

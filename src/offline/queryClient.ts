@@ -9,6 +9,8 @@ declare module '@tanstack/react-query' {
       persist?: boolean;
       /** Limits the stored pages of an infinite query. */
       maxPersistedPages?: number;
+      /** For secondary data, whose failed refetch is not worth the retry toast. */
+      suppressErrorToast?: boolean;
     };
   }
 }

@@ -6,6 +6,7 @@ import { useToast } from '../contexts/ToastContext';
 
 /** A failed first load has the screen's error state, and no connection has the banner. */
 function needsToast(query: Query): boolean {
+  if (query.meta?.suppressErrorToast) return false;
   const { data, error } = query.state;
   const isHiddenByData = data !== undefined && query.isActive();
   return isHiddenByData && isRetryable(error) && getErrorKey(error) !== 'offline';
