@@ -55,8 +55,12 @@ func readDirectory(file io.Reader) ([]model.IndexedLocality, directorySummary, e
 		return nil, summary, err
 	}
 
+	townCells, err := readTownCells()
+	if err != nil {
+		return nil, summary, err
+	}
 	summary.stateFillCount = fillMissingStates(offices)
-	repairPositions(offices)
+	repairPositions(offices, findDistrictCentres(offices, townCells))
 	offices = removeUnusable(offices, &summary)
 	if len(offices) == 0 {
 		return nil, summary, errors.New("the file has no post office with a state and coordinates in India")

@@ -66,6 +66,24 @@ func TestReadDirectoryPrefersThePositionNearTheDistrictCentre(t *testing.T) {
 	assert.Equal(t, model.Position{Lat: 25.6, Lng: 85.1}, offices["Far"].Position)
 }
 
+func TestReadDirectoryIgnoresAMajorityOfPositionsOutsideTheDistrict(t *testing.T) {
+	for name, coordinates := range map[string]string{"at sea": "15.5,72.1", "elsewhere in Bihar": "25.8,87.5"} {
+		offices, _ := readRows(t,
+			buildRow("First", "800901", coordinates), buildRow("Second", "800901", coordinates+"1"),
+			buildRow("Surveyed", "800901", "25.6,85.1"))
+
+		assert.Equal(t, model.Position{Lat: 25.6, Lng: 85.1}, offices["First"].Position, name)
+	}
+}
+
+func TestReadDirectoryKeepsAnotherSortingDistrictFiledUnderTheDistrict(t *testing.T) {
+	offices, _ := readRows(t,
+		buildRow("First", "800901", "25.6,85.1"), buildRow("Second", "800901", "25.6,85.11"),
+		buildRow("Misfiled", "854901", "25.8,87.5"))
+
+	assert.Equal(t, model.Position{Lat: 25.8, Lng: 87.5}, offices["Misfiled"].Position)
+}
+
 func TestReadDirectoryReplacesAPositionSharedByThreePincodes(t *testing.T) {
 	offices, _ := readRows(t,
 		buildRow("Copied", "800901", "25.5,85"), buildRow("Surveyed", "800901", "25.6,85.1"),

@@ -19,8 +19,7 @@ const (
 
 // repairPositions moves each office whose position is missing or not credible to the centre of
 // its PIN code. It unsets hasPosition for the offices of a PIN code with no credible position.
-func repairPositions(offices []*postOffice) {
-	districtCentres := findDistrictCentres(offices)
+func repairPositions(offices []*postOffice, districtCentres map[string]model.Position) {
 	placeholders := findPlaceholders(offices)
 
 	for _, group := range groupBy(offices, getPincode) {
@@ -56,25 +55,6 @@ func moveOutliers(offices []*postOffice, centre model.Position) {
 	}
 }
 
-// findDistrictCentres returns the median latitude and longitude of each district.
-func findDistrictCentres(offices []*postOffice) map[string]model.Position {
-	centres := map[string]model.Position{}
-	for district, group := range groupBy(offices, getDistrict) {
-		var lats, lngs []float64
-		for _, office := range group {
-			if office.hasPosition {
-				lats, lngs = append(lats, office.Lat), append(lngs, office.Lng)
-			}
-		}
-		if len(lats) > 0 {
-			slices.Sort(lats)
-			slices.Sort(lngs)
-			centres[district] = model.Position{Lat: lats[len(lats)/2], Lng: lngs[len(lngs)/2]}
-		}
-	}
-	return centres
-}
-
 func findPlaceholders(offices []*postOffice) map[model.Position]bool {
 	placeholders := map[model.Position]bool{}
 	groups := groupBy(offices, func(office *postOffice) model.Position { return office.Position })
@@ -105,7 +85,11 @@ func findMedoid(positions []model.Position, districtCentre model.Position) model
 
 func getPincode(office *postOffice) string { return office.Pincode }
 
-func getDistrict(office *postOffice) string { return office.State + "/" + office.District }
+// getDistrict includes the sorting district, because the directory files distant regions under
+// one district name.
+func getDistrict(office *postOffice) string {
+	return office.State + "/" + office.District + "/" + office.Pincode[:sortingDistrictLength]
+}
 
 func groupBy[Key comparable](offices []*postOffice, getKey func(*postOffice) Key) map[Key][]*postOffice {
 	groups := map[Key][]*postOffice{}
