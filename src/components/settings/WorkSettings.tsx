@@ -53,7 +53,7 @@ export function WorkSettings() {
       )}
       <ListRow
         icon="ban-outline"
-        label={t('settings.blockedEmployers')}
+        label={t('reports.blocked.title')}
         onPress={() => navigation.navigate('BlockedEmployers')}
       />
     </ListGroup>

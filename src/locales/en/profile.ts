@@ -7,8 +7,6 @@ export const profile = {
   notVerified: 'Aadhaar not verified',
   verifyBenefit: 'Verify it, and employers see a verified badge with your name.',
   verify: 'Verify with Aadhaar',
-  diary: 'Work diary',
-  reports: 'My reports',
   signOut: {
     label: 'Sign out',
     title: 'Sign out of this phone?',

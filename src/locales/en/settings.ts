@@ -6,7 +6,6 @@ export const settings = {
   jobAlertsHint: 'Your work within 10 km. At most 3 a day, and none at night.',
   pauseInvitations: 'Pause invitations',
   pauseInvitationsHint: 'Employers cannot invite you. You can still apply.',
-  blockedEmployers: 'Blocked employers',
   help: 'Help and information',
   speech: {
     language: 'Settings. Tap a card at the top to change the language.',

@@ -10,8 +10,6 @@ export const profile: Translation<typeof english> = {
   notVerified: 'आधार की जाँच नहीं हुई',
   verifyBenefit: 'जाँच करा लें, तो काम देने वालों को आपके नाम के साथ जाँच का निशान दिखेगा।',
   verify: 'आधार से जाँच कराएँ',
-  diary: 'काम की डायरी',
-  reports: 'मेरी शिकायतें',
   signOut: {
     label: 'साइन आउट करें',
     title: 'इस फ़ोन से साइन आउट करें?',

@@ -9,7 +9,6 @@ export const settings: Translation<typeof english> = {
   jobAlertsHint: '10 किमी के अंदर आपका काम। दिन में ज़्यादा से ज़्यादा 3, रात में नहीं।',
   pauseInvitations: 'बुलावे रोकें',
   pauseInvitationsHint: 'कोई आपको बुलावा नहीं भेज पाएगा। आप अर्ज़ी फिर भी दे सकते हैं।',
-  blockedEmployers: 'ब्लॉक किए हुए लोग',
   help: 'मदद और जानकारी',
   speech: {
     language: 'सेटिंग। भाषा बदलने के लिए ऊपर का खाना दबाएँ।',

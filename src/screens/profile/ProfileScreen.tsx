@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, ListGroup, ListRow, Screen, SkeletonCards } from '../../components/common';
+import { DiaryRow } from '../../components/profile/DiaryRow';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { SignOutSheet } from '../../components/profile/SignOutSheet';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -54,14 +55,10 @@ export function ProfileScreen() {
     <Screen title={t('profile.title')} getSpeech={getSpeech} onRefresh={refetch}>
       {renderProfile()}
       <ListGroup>
-        <ListRow
-          icon="calendar-outline"
-          label={t('profile.diary')}
-          onPress={() => navigation.navigate('Diary')}
-        />
+        <DiaryRow onPress={() => navigation.navigate('Diary')} />
         <ListRow
           icon="flag-outline"
-          label={t('profile.reports')}
+          label={t('reports.list.title')}
           onPress={() => navigation.navigate('MyReports')}
         />
         <ListRow
