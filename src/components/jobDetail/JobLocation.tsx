@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { colors, spacing } from '../../theme';
 import { Card, Icon, Text } from '../common';
 
-const MAP_ASPECT_RATIO = 3;
+const MAP_ASPECT_RATIO = 3.2;
 
 export function JobLocation({ job }: { job: Job }) {
   const { t } = useTranslation();

@@ -10,10 +10,11 @@ export function JobTitle({ job }: { job: Job }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <View accessible role="img" aria-label={t(`trades.${job.trade}`)}>
-        <TradeTile trade={job.trade} size="lg" />
-      </View>
+      <TradeTile trade={job.trade} size="lg" />
       <View style={styles.lines}>
+        <Text variant="pill" tone="muted">
+          {t(`trades.${job.trade}`)}
+        </Text>
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {job.title}
         </Text>

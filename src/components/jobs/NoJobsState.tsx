@@ -28,35 +28,37 @@ export function NoJobsState({ filters, onChange }: NoJobsStateProps) {
   const radius = chooseWiderRadius(filters.radius, (wider) => Boolean(jobCounts[wider]?.count));
   const jobCount = radius && jobCounts[radius];
   const isFiltered = hasNarrowingFilter(filters);
+  const title = t(isFiltered ? 'jobs.empty.filteredTitle' : 'jobs.empty.title');
+  const picture = <SearchAreaPicture />;
 
-  const message =
-    radius && jobCount?.count
-      ? t(jobCount.capped ? 'jobs.empty.cappedWiderCount' : 'jobs.empty.widerCount', {
-          count: jobCount.count,
-          distance: radius,
-        })
-      : t('jobs.empty.checkLater');
-  const action = radius
+  const clearAction = {
+    label: t('jobs.filters.clear'),
+    onPress: () => onChange({ radius: filters.radius }),
+  };
+  const widenAction = radius
     ? {
         label: t('jobs.empty.widen', { distance: radius }),
         onPress: () => onChange({ ...filters, radius }),
       }
     : { label: t('jobs.changeLocation'), onPress: () => navigation.navigate('ChangeLocation') };
 
+  if (radius && jobCount?.count) {
+    const messageKey = jobCount.capped ? 'jobs.empty.cappedWiderCount' : 'jobs.empty.widerCount';
+    const message = t(messageKey, { count: jobCount.count, distance: radius });
+    return (
+      <EmptyState picture={picture} title={title} message={message} action={widenAction}>
+        {isFiltered && <Button {...clearAction} variant="link" />}
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
-      picture={<SearchAreaPicture />}
-      title={t(isFiltered ? 'jobs.empty.filteredTitle' : 'jobs.empty.title')}
-      message={message}
-      action={action}
+      picture={picture}
+      title={title}
+      message={t(isFiltered ? 'jobs.empty.relaxFilters' : 'jobs.empty.checkLater')}
+      action={isFiltered ? clearAction : widenAction}
     >
-      {isFiltered && (
-        <Button
-          label={t('jobs.filters.clear')}
-          variant="link"
-          onPress={() => onChange({ radius: filters.radius })}
-        />
-      )}
+      {isFiltered && radius && <Button {...widenAction} variant="link" />}
     </EmptyState>
   );
 }

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Notification, NotificationType } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { openNotification } from '../../navigation/notificationRoutes';
-import { colors, spacing, type Tone } from '../../theme';
+import { colors, radius, shadows, spacing, type Tone } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { formatRupees } from '../../utils/rupees';
-import { Card, Icon, IconTile, StatusPill, Text, type IconName } from '../common';
+import { Card, Icon, IconTile, StatusPill, Text, TradeTile, type IconName } from '../common';
 
 const appearances: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   invitation: { icon: 'mail-open', tone: 'info' },
@@ -42,14 +42,24 @@ export const NotificationCard = memo(function NotificationCard({
     return `${job.title}\n${job.employerName} · ${wage}`;
   }
   const details = formatDetails();
+  const { icon, tone } = appearances[type];
 
   return (
     <Card
       speechId={id}
       onPress={() => openNotification(navigation, { type, jobId: job?.id })}
-      style={[styles.card, isNew && styles.newCard]}
+      style={styles.card}
     >
-      <IconTile {...appearances[type]} size="sm" shape="circle" />
+      {job ? (
+        <View style={styles.picture}>
+          <TradeTile trade={job.trade} />
+          <View style={styles.badge}>
+            <Icon name={icon} size="sm" tone={tone} />
+          </View>
+        </View>
+      ) : (
+        <IconTile icon={icon} tone={tone} />
+      )}
       <View style={styles.lines}>
         <Text variant="label">{t(`notifications.types.${type}`)}</Text>
         {details && (
@@ -58,7 +68,7 @@ export const NotificationCard = memo(function NotificationCard({
           </Text>
         )}
         <View style={styles.footer}>
-          {isNew && <StatusPill label={t('notifications.unread')} tone="waiting" />}
+          {isNew && <StatusPill label={t('notifications.unread')} tone="info" />}
           <Text variant="small" tone="muted">
             {formatTimeAgo(createdAt, language)}
           </Text>
@@ -73,8 +83,23 @@ export const NotificationCard = memo(function NotificationCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
-  newCard: { borderColor: colors.accent },
+  picture: { alignSelf: 'flex-start' },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   lines: { flex: 1, gap: spacing.xxs },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xxs,
+  },
   chevron: { justifyContent: 'center' },
 });

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Employer } from '../../api/types';
+import { spacing } from '../../theme';
 import { Button, EmptyState, Screen } from '../common';
 import { QueuedLabel } from '../offline/QueuedLabel';
 import { BlockSheet } from './BlockSheet';
@@ -45,7 +47,7 @@ export function ReportConfirmation({
         title={title}
         message={message}
       >
-        {result === 'queued' && <QueuedLabel />}
+        {result === 'queued' && <QueuedLabel style={styles.queued} />}
       </EmptyState>
       {isBlockSheetOpen && (
         <BlockSheet
@@ -57,3 +59,7 @@ export function ReportConfirmation({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  queued: { marginTop: spacing.md },
+});

@@ -5,6 +5,7 @@ export const jobs = {
   cappedCountNear: '{{count}}+ jobs near',
   yourHome: 'Your home',
   changeLocation: 'Change location',
+  findJobs: 'Find jobs',
   apply: 'Apply',
   closed: 'Job closed',
   schedule: '{{day}}, {{duration}}',
@@ -27,7 +28,8 @@ export const jobs = {
     widerCount_one: 'There is {{count}} job within {{distance}} km.',
     widerCount_other: 'There are {{count}} jobs within {{distance}} km.',
     cappedWiderCount: 'There are more than {{count}} jobs within {{distance}} km.',
-    checkLater: 'New jobs show here as soon as they are posted.',
+    checkLater: 'Look further, or check again later.',
+    relaxFilters: 'Try another trade or a lower wage.',
     widen: 'Look within {{distance}} km',
   },
   detail: {
@@ -47,7 +49,6 @@ export const jobs = {
     closedMessage: 'The employer is not taking more workers.',
     removedTitle: 'This job is no longer available',
     removedMessage: 'It has been taken down. Do not pay anyone for it.',
-    seeOtherJobs: 'See other jobs',
   },
   speech: {
     listIntro: 'Jobs near {{locality}}. Tap Apply on the one you want.',
@@ -68,6 +69,6 @@ export const jobs = {
     below: 'That is {{difference}} a day less than usual nearby.',
     usual: 'That is the usual wage nearby.',
     applyHint: 'To apply, tap the big button at the bottom.',
-    widenHint: 'Tap the big button to look further.',
+    widenHint: 'Tap the big button to look for more.',
   },
 } as const;

@@ -3,7 +3,6 @@ export const myJobs = {
   applied: 'Applied',
   invitations: 'Invitations',
   appliedAgo: 'Applied {{timeAgo}}',
-  findJobs: 'Find jobs',
   noApplications: {
     title: 'You have not applied yet',
     message: 'Tap Apply on a job you like. The employer’s answer will show here.',
@@ -28,7 +27,7 @@ export const myJobs = {
     shortlisted: 'The employer will decide soon',
     hired: 'The address is in My jobs',
     rejected: 'Try another job',
-    withdrawn: 'You took this application back',
+    withdrawn: 'You took it back',
     job_closed: 'No more workers needed',
     accepted: 'The address comes once this is sent',
     declined: 'You said no to this job',

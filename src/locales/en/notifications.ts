@@ -9,7 +9,7 @@ export const notifications = {
     invitation: 'You are invited to a job',
     shortlisted: 'You are shortlisted',
     hired: 'You are hired',
-    rejected: 'You were not chosen this time',
+    rejected: 'Not chosen this time',
     job_cancelled: 'Your job was cancelled',
     report_outcome: 'Your report has an answer',
     referral: 'Someone joined with your link',

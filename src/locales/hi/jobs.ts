@@ -8,6 +8,7 @@ export const jobs: Translation<typeof english> = {
   cappedCountNear: 'आस-पास {{count}}+ काम',
   yourHome: 'आपका घर',
   changeLocation: 'जगह बदलें',
+  findJobs: 'काम खोजें',
   apply: 'अर्ज़ी दें',
   closed: 'काम बंद हो गया',
   schedule: '{{day}} से, {{duration}}',
@@ -30,7 +31,8 @@ export const jobs: Translation<typeof english> = {
     widerCount_one: '{{distance}} किमी तक {{count}} काम है।',
     widerCount_other: '{{distance}} किमी तक {{count}} काम हैं।',
     cappedWiderCount: '{{distance}} किमी तक {{count}} से ज़्यादा काम हैं।',
-    checkLater: 'नया काम आते ही यहाँ दिखेगा।',
+    checkLater: 'थोड़ा दूर देखें, या बाद में फिर देखें।',
+    relaxFilters: 'कोई और काम या कम दिहाड़ी चुनकर देखें।',
     widen: '{{distance}} किमी तक देखें',
   },
   detail: {
@@ -50,7 +52,6 @@ export const jobs: Translation<typeof english> = {
     closedMessage: 'इस काम के लिए अब और लोग नहीं चाहिए।',
     removedTitle: 'यह काम अब नहीं है',
     removedMessage: 'इसे हटा दिया गया है। इसके लिए किसी को पैसे न दें।',
-    seeOtherJobs: 'दूसरे काम देखें',
   },
   speech: {
     listIntro: '{{locality}} के आस-पास के काम। जो पसंद आए, उस पर अर्ज़ी दें वाला बटन दबाएँ।',
@@ -71,6 +72,6 @@ export const jobs: Translation<typeof english> = {
     below: 'यह आस-पास के रेट से रोज़ {{difference}} कम है।',
     usual: 'आस-पास यही रेट चल रहा है।',
     applyHint: 'अर्ज़ी देने के लिए नीचे का बड़ा बटन दबाएँ।',
-    widenHint: 'और दूर तक देखने के लिए बड़ा बटन दबाएँ।',
+    widenHint: 'और काम देखने के लिए बड़ा बटन दबाएँ।',
   },
 };

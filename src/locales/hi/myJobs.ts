@@ -6,7 +6,6 @@ export const myJobs: Translation<typeof english> = {
   applied: 'अर्ज़ियाँ',
   invitations: 'बुलावे',
   appliedAgo: '{{timeAgo}} अर्ज़ी दी',
-  findJobs: 'काम खोजें',
   noApplications: {
     title: 'आपने अभी कोई अर्ज़ी नहीं दी',
     message: 'जो काम पसंद आए, उस पर अर्ज़ी दें। काम देने वाले का जवाब यहीं दिखेगा।',

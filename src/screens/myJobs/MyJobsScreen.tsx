@@ -1,7 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedListView, Screen, SegmentedControl } from '../../components/common';
+import { PagedListView, Screen, SegmentedControl } from '../../components/common';
+import { FindJobsState } from '../../components/jobs/FindJobsState';
 import { ApplicationCard } from '../../components/myJobs/ApplicationCard';
 import { InvitationCard } from '../../components/myJobs/InvitationCard';
 import { DroppedItems } from '../../components/offline/DroppedItems';
@@ -24,15 +25,10 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
   const emptyTitle = t(`myJobs.${emptyKey}.title`);
   const emptyMessage = t(`myJobs.${emptyKey}.message`);
   const emptyState = (
-    <EmptyState
+    <FindJobsState
       icon={segment === 'applied' ? 'briefcase' : 'mail-open'}
       title={emptyTitle}
       message={emptyMessage}
-      action={{
-        label: t('myJobs.findJobs'),
-        icon: 'search',
-        onPress: () => navigation.navigate('Jobs'),
-      }}
     />
   );
 

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Notification } from '../../api/types';
-import { EmptyState, PagedListView, Screen, SkeletonCards } from '../../components/common';
+import { PagedListView, Screen, SkeletonCards } from '../../components/common';
+import { FindJobsState } from '../../components/jobs/FindJobsState';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useMarkNotificationsRead, useNotifications } from '../../hooks/useNotifications';
@@ -62,7 +63,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
           <NotificationCard notification={item} isNew={newIds.includes(item.id)} />
         )}
         skeleton={<SkeletonCards count={6} compact />}
-        empty={<EmptyState icon="notifications" title={emptyTitle} message={emptyMessage} />}
+        empty={<FindJobsState icon="notifications" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>
   );

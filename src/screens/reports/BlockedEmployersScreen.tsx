@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedListView, Screen, Text } from '../../components/common';
+import { PagedListView, Screen, Text } from '../../components/common';
+import { FindJobsState } from '../../components/jobs/FindJobsState';
 import { BlockCard } from '../../components/reports/BlockCard';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useBlocks } from '../../hooks/useBlocks';
@@ -35,7 +36,7 @@ export function BlockedEmployersScreen({ navigation }: RootScreenProps<'BlockedE
         getItemId={(block) => block.employer.id}
         renderItem={({ item }) => <BlockCard block={item} />}
         header={blocks.items?.length ? <Text tone="secondary">{intro}</Text> : null}
-        empty={<EmptyState icon="ban" title={emptyTitle} message={emptyMessage} />}
+        empty={<FindJobsState icon="ban" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>
   );

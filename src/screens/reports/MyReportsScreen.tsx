@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedListView, Screen } from '../../components/common';
+import { PagedListView, Screen } from '../../components/common';
+import { FindJobsState } from '../../components/jobs/FindJobsState';
 import { DroppedItems } from '../../components/offline/DroppedItems';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -39,7 +40,7 @@ export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
         getItemId={(report) => report.id}
         renderItem={({ item }) => <ReportCard report={item} />}
         header={<DroppedItems types={['report']} />}
-        empty={<EmptyState icon="flag" title={emptyTitle} message={emptyMessage} />}
+        empty={<FindJobsState icon="flag" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>
   );
