@@ -108,19 +108,21 @@ func TestSIGTERMFinishesRunningRequestsAndExitsCleanly(t *testing.T) {
 }
 
 func TestServeRefusesToStartWithoutASecret(t *testing.T) {
-	environ := append(newDeployment(t).Environ, "SESSION_SECRET=", "HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0")
+	deployment := newDeployment(t)
+	deployment.Environ = append(deployment.Environ, "SESSION_SECRET=", "HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0")
 
-	output, err := systemtest.RunCommand(t.Context(), environ, "serve")
+	output, err := systemtest.RunCommand(t.Context(), deployment.Environ, "serve")
 
 	require.Error(t, err)
 	assert.Contains(t, output, "SESSION_SECRET")
 }
 
 func TestServeRefusesADatabaseWithPendingMigrations(t *testing.T) {
-	environ := append(newDeployment(t).Environ, "HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0",
+	deployment := newDeployment(t)
+	deployment.Environ = append(deployment.Environ, "HTTP_ADDR=127.0.0.1:0", "METRICS_ADDR=127.0.0.1:0",
 		"DATABASE_URL="+storetest.CreateDatabaseWith(t, "TEMPLATE template0"))
 
-	output, err := systemtest.RunCommand(t.Context(), environ, "serve")
+	output, err := systemtest.RunCommand(t.Context(), deployment.Environ, "serve")
 
 	require.Error(t, err)
 	assert.Contains(t, output, "run the migrate command")

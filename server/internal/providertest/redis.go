@@ -36,11 +36,13 @@ func deleteQueues(ctx context.Context, client *redis.Client, queuePrefix string)
 		return err
 	}
 	queues, _, err := client.SScan(ctx, "asynq:queues", 0, queuePrefix+"*", 1000).Result()
-	if err != nil || len(keys) == 0 {
+	if err != nil {
 		return err
 	}
 	_, err = client.Pipelined(ctx, func(pipeline redis.Pipeliner) error {
-		pipeline.Del(ctx, keys...)
+		for _, key := range keys {
+			pipeline.Del(ctx, key)
+		}
 		for _, queue := range queues {
 			pipeline.SRem(ctx, "asynq:queues", queue)
 		}
