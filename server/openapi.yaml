@@ -243,6 +243,8 @@ paths:
       operationId: searchLocalities
       tags: [localities]
       summary: Search localities by name (Latin or Devanagari) or PIN code
+      description: >-
+        Returns one page of at most 10 results, or 30 for a PIN code.
       parameters:
         - {
             name: q,
@@ -564,7 +566,8 @@ paths:
       tags: [diary]
       summary: Create or correct a diary entry
       description: >-
-        The client generates the ID of an entry that it creates.
+        The client generates the ID of an entry that it creates. A worker has at most 2,000
+        entries (limit_reached).
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -579,6 +582,8 @@ paths:
       operationId: deleteDiaryEntry
       tags: [diary]
       summary: Delete a diary entry with its days and payments
+      description: >-
+        Succeeds when it is already absent.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -589,6 +594,9 @@ paths:
       operationId: saveDiaryDay
       tags: [diary]
       summary: Mark a day as worked
+      description: >-
+        The date is from 2020-01-01 to tomorrow in India. An entry has at most 1,000 days
+        (limit_reached).
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Date'
@@ -604,6 +612,8 @@ paths:
       operationId: deleteDiaryDay
       tags: [diary]
       summary: Clear a day
+      description: >-
+        Succeeds when it is already absent.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Date'
@@ -615,6 +625,9 @@ paths:
       operationId: saveDiaryPayment
       tags: [diary]
       summary: Record or correct a payment or an advance
+      description: >-
+        The date is from 2020-01-01 to tomorrow in India. An entry has at most 1,000 payments
+        (limit_reached).
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/PaymentId'
@@ -630,6 +643,8 @@ paths:
       operationId: deleteDiaryPayment
       tags: [diary]
       summary: Delete a payment
+      description: >-
+        Succeeds when it is already absent.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/PaymentId'
