@@ -38,8 +38,8 @@ func (f hiringFixture) withNewJob(changes ...func(*model.Job)) hiringFixture {
 }
 
 // withNewWorker returns the fixture with another worker.
-func (f hiringFixture) withNewWorker(overrides ...apitest.Object) hiringFixture {
-	f.worker = f.NewWorker(overrides...)
+func (f hiringFixture) withNewWorker() hiringFixture {
+	f.worker = f.NewWorker()
 	return f
 }
 

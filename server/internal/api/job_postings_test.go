@@ -143,3 +143,10 @@ func TestParallelRetriesPostOneJob(t *testing.T) {
 		assert.Equal(t, 1, f.CountRows("jobs WHERE title = 'Plastering'"), "key %q", idempotencyKey)
 	}
 }
+
+func TestIdempotencyKeyMustBeValidText(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+
+	f.partner.WithHeader("Idempotency-Key", "post-\xff").Post("/partner/jobs", f.newJobInput(nil)).RequireError(model.ErrInvalidRequest)
+}

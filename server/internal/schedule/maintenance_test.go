@@ -112,7 +112,7 @@ func TestSchedulerSkipsAJobThatAnotherTransactionHolds(t *testing.T) {
 	s.Clock.Advance(day)
 	tx, err := s.DB.Begin(t.Context())
 	require.NoError(t, err)
-	defer tx.Rollback(t.Context())
+	defer func() { assert.NoError(t, tx.Rollback(t.Context())) }()
 	_, err = tx.Exec(t.Context(), "SELECT FROM jobs WHERE id = $1 FOR SHARE", lockedJob.ID)
 	require.NoError(t, err)
 

@@ -38,13 +38,13 @@ func (s *Store) ListCandidates(
 		SELECT user_id FROM worker_profiles
 		WHERE trade = @trade AND user_id > @after
 			AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
-			AND 2 * asin(sqrt(sind((lat - @lat) / 2) ^ 2 + cosd(lat) * cosd(@lat) * sind((lng - @lng) / 2) ^ 2)) <= @radians
+			AND `+buildDistanceSQL("worker_profiles")+` <= @radius
 			AND (SELECT status = 'active' AND NOT invitations_paused FROM users WHERE id = user_id)
 			AND NOT EXISTS (SELECT FROM blocks WHERE worker_id = user_id AND employer_id = @employer)
 		ORDER BY user_id LIMIT @limit`,
 		map[string]any{
 			"trade": job.Trade, "employer": job.EmployerID, "after": after.WorkerID, "limit": request.Limit + 1,
-			"lat": job.Lat, "lng": job.Lng, "radians": radiusKm / model.EarthRadiusKm,
+			"lat": job.Lat, "lng": job.Lng, "radius": float64(radiusKm),
 			"south": job.Lat - latPerKm*radiusKm, "north": job.Lat + latPerKm*radiusKm,
 			"west": job.Lng - lngPerKm*radiusKm, "east": job.Lng + lngPerKm*radiusKm,
 		}).Scan(&workerIDs).Error

@@ -64,8 +64,8 @@ func (s *Store) ListJobWorkers(
 func (row jobWorkerRow) getRelation(job model.Job, now time.Time) model.WorkerRelation {
 	relation := row.WorkerRelation
 	relation.JobStatus = job.StatusAt(now)
-	if row.ApplicationStatus != nil && row.ApplicationStatus.IsUndecided() && relation.JobStatus != model.JobStatusOpen {
-		relation.ApplicationStatus = new(model.ApplicationStatusJobClosed)
+	if row.ApplicationStatus != nil {
+		relation.ApplicationStatus = new(row.ApplicationStatus.Resolve(relation.JobStatus))
 	}
 	if row.InvitationStatus != nil {
 		invitation := model.Invitation{Status: *row.InvitationStatus, SentAt: *row.InvitationSentAt}
