@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
 import { spacing } from '../../theme';
 import { Button } from './Button';
-import { Sheet, type SheetProps } from './Sheet';
-import { SheetReadAloudButton } from './SheetReadAloudButton';
+import type { SheetProps } from './Sheet';
+import { SpokenSheet } from './SpokenSheet';
 import { Text } from './Text';
 
 interface ConfirmSheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
@@ -37,10 +37,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const getDefaultSpeech = () => [{ text: sheetProps.title }, { text: message ?? '' }];
   return (
-    <Sheet
-      {...sheetProps}
-      headerRight={<SheetReadAloudButton getSpeech={getSpeech ?? getDefaultSpeech} />}
-    >
+    <SpokenSheet {...sheetProps} getSpeech={getSpeech ?? getDefaultSpeech}>
       {message ? <Text tone="secondary">{message}</Text> : null}
       {children}
       <View style={styles.actions}>
@@ -56,7 +53,7 @@ export function ConfirmSheet({
           onPress={sheetProps.onClose}
         />
       </View>
-    </Sheet>
+    </SpokenSheet>
   );
 }
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Divider } from './Divider';
 import { ListRow, type ListRowProps } from './ListRow';
 import { RadioMark } from './RadioMark';
-import { Sheet, type SheetProps } from './Sheet';
-import { SheetReadAloudButton } from './SheetReadAloudButton';
+import type { SheetProps } from './Sheet';
+import { SpokenSheet } from './SpokenSheet';
 
 export interface SheetOption<Value> extends Pick<
   ListRowProps,
@@ -40,7 +40,7 @@ export function OptionSheet<Value>({
   }
 
   return (
-    <Sheet {...sheetProps} headerRight={<SheetReadAloudButton getSpeech={getSpeech} />}>
+    <SpokenSheet {...sheetProps} getSpeech={getSpeech}>
       <View role={isChoice ? 'radiogroup' : undefined}>
         {options.map(({ value, ...row }, index) => (
           <Fragment key={String(value)}>
@@ -55,6 +55,6 @@ export function OptionSheet<Value>({
           </Fragment>
         ))}
       </View>
-    </Sheet>
+    </SpokenSheet>
   );
 }

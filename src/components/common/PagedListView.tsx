@@ -1,6 +1,6 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReadAloudPlayer } from '../../speech/ReadAloudContext';
@@ -8,6 +8,8 @@ import { spacing } from '../../theme';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { SkeletonCards } from './SkeletonCards';
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
 
 /** The result of usePagedList. A list of one page omits the paging members. */
 export interface ListSource<Item> {
@@ -30,6 +32,8 @@ interface PagedListViewProps<Item> {
   skeleton?: ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
+  /** Must keep its identity between renders, as a state setter does. */
+  onFirstVisibleIndexChange?: (index: number) => void;
   testID?: string;
 }
 
@@ -42,6 +46,7 @@ export function PagedListView<Item>({
   skeleton = <SkeletonCards />,
   header,
   footer,
+  onFirstVisibleIndexChange,
   testID,
 }: PagedListViewProps<Item>) {
   const { t } = useTranslation();
@@ -57,6 +62,12 @@ export function PagedListView<Item>({
         if (index >= 0) listRef.current?.scrollToIndex({ index, viewOffset: spacing.sm });
       }),
     [player, items, getItemId],
+  );
+
+  const reportFirstVisibleIndex = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
+      onFirstVisibleIndexChange?.(viewableItems[0]?.index ?? 0),
+    [onFirstVisibleIndexChange],
   );
 
   function renderPlaceholder() {
@@ -80,13 +91,22 @@ export function PagedListView<Item>({
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength })
       }
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={reportFirstVisibleIndex}
+      ItemSeparatorComponent={Separator}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header ? <View style={styles.section}>{header}</View> : null}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Gives the header a gap below it only when it renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
-        <View style={styles.section}>
+        <View style={styles.footer}>
           {isLoadingMore && <SkeletonCards count={1} compact />}
           {hasMore && !isLoadingMore && (
             <Button label={t('common.loadMore')} variant="secondary" onPress={() => loadMore?.()} />
@@ -98,12 +118,17 @@ export function PagedListView<Item>({
   );
 }
 
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.md,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.xs,
   },
-  section: { gap: spacing.md },
+  header: { gap: spacing.md },
+  separator: { height: spacing.md },
+  footer: { gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
+import { ScrollToViewContext } from './ScrollBody';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -44,7 +45,7 @@ function OpenSheet({ onClose, title, headerRight, children }: Omit<SheetProps, '
           </Text>
           {headerRight}
         </View>
-        {children}
+        <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
       </ScrollView>
     </ActionSheet>
   );

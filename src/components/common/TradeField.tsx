@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trade } from '../../api/types';
+import { getTradeSpeech } from '../../speech/profileSpeech';
 import { spacing } from '../../theme';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { SpokenSheet } from './SpokenSheet';
 import { Text } from './Text';
 import { TradePicker } from './TradePicker';
 import { TradeTile } from './TradeTile';
@@ -38,9 +39,14 @@ export function TradeField({ label, value, onChange }: TradeFieldProps) {
           onPress={() => setIsChoosing(true)}
         />
       </ListGroup>
-      <Sheet visible={isChoosing} title={label} onClose={() => setIsChoosing(false)}>
+      <SpokenSheet
+        getSpeech={() => [{ text: label }, ...getTradeSpeech(t)]}
+        visible={isChoosing}
+        title={label}
+        onClose={() => setIsChoosing(false)}
+      >
         <TradePicker value={value} onChange={chooseTrade} />
-      </Sheet>
+      </SpokenSheet>
     </View>
   );
 }

@@ -31,6 +31,7 @@ export * from './Sheet';
 export * from './SheetReadAloudButton';
 export * from './Skeleton';
 export * from './SkeletonCards';
+export * from './SpokenSheet';
 export * from './StatusPill';
 export * from './SwitchRow';
 export * from './Text';

@@ -11,9 +11,9 @@ import { Button, HeaderPill, Intro, ProgressSegments, Screen, type IconName } fr
 
 export const SETUP_STEPS = ['Name', 'Trade', 'Experience', 'Location'] as const;
 
-export type SetupStepName = (typeof SETUP_STEPS)[number];
+type SetupStepName = (typeof SETUP_STEPS)[number];
 export type SetupParamList = Record<SetupStepName, undefined>;
-export type SetupNavigation = NativeStackNavigationProp<SetupParamList>;
+type SetupNavigation = NativeStackNavigationProp<SetupParamList>;
 
 const stepFields: Record<SetupStepName, FieldPath<ProfileFormValues>[]> = {
   Name: ['name'],

@@ -4,16 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SavedProfile } from '../../api/types';
 import { spacing } from '../../theme';
 import { formatRupees } from '../../utils/rupees';
-import {
-  Button,
-  Card,
-  HaloIcon,
-  IconTile,
-  Notice,
-  Sheet,
-  SheetReadAloudButton,
-  Text,
-} from '../common';
+import { Button, Card, HaloIcon, IconTile, Notice, SpokenSheet, Text } from '../common';
 
 const JOINING_BONUS_RUPEES = 500;
 
@@ -50,12 +41,7 @@ export function WelcomeSheet({
   }
 
   return (
-    <Sheet
-      visible
-      title={title}
-      headerRight={<SheetReadAloudButton getSpeech={getSpeech} />}
-      onClose={onClose}
-    >
+    <SpokenSheet visible title={title} getSpeech={getSpeech} onClose={onClose}>
       {profile.bonusGranted ? (
         <Card variant="dark" style={styles.bonus}>
           <View style={styles.amountRow}>
@@ -79,7 +65,7 @@ export function WelcomeSheet({
       )}
       <Text tone="secondary">{t('onboarding.welcome.message')}</Text>
       <Button label={t('onboarding.welcome.seeJobs')} onPress={onClose} />
-    </Sheet>
+    </SpokenSheet>
   );
 }
 

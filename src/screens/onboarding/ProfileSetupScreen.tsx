@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -25,10 +26,18 @@ interface SetupFormProps {
 
 /** One form over a stack of steps, so that Android's back button and iOS's swipe go a step back. */
 function SetupForm({ initialDraft, saveDraft, clearDraft }: SetupFormProps) {
+  const navigation = useNavigation();
   const form = useForm({ defaultValues: initialDraft.values, mode: 'onChange' });
   const { getValues, setValue, subscribe } = form;
   const { inviteCode } = useInviteCode();
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
+
+  // The state parameter resets the nested stack to the steps that the draft had reached.
+  useEffect(() => {
+    if (initialDraft.stepIndex === 0) return;
+    const routes = SETUP_STEPS.slice(0, initialDraft.stepIndex + 1).map((name) => ({ name }));
+    navigation.dispatch(CommonActions.setParams({ state: { routes } }));
+  }, [navigation, initialDraft]);
 
   useEffect(() => {
     if (inviteCode && !getValues('referralCode')) setValue('referralCode', inviteCode);
@@ -49,7 +58,7 @@ function SetupForm({ initialDraft, saveDraft, clearDraft }: SetupFormProps) {
         })}
       >
         <Stack.Screen name="Name">
-          {() => <NameStep resumeStepIndex={initialDraft.stepIndex} />}
+          {() => <NameStep autoFocus={initialDraft.stepIndex === 0} />}
         </Stack.Screen>
         <Stack.Screen name="Trade" component={TradeStep} />
         <Stack.Screen name="Experience" component={ExperienceStep} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, FieldError, TradePicker } from '../../../components/common';
 import { SetupStep, useContinueSetup } from '../../../components/onboarding/SetupStep';
 import { OtherTradeField } from '../../../components/profileForm/OtherTradeField';
+import { getTradeSpeech } from '../../../speech/profileSpeech';
 import type { ProfileFormValues } from '../../../utils/profileForm';
-import { TRADES } from '../../../utils/trades';
 
 export function TradeStep() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function TradeStep() {
   return (
     <SetupStep
       step="Trade"
-      getSpeech={() => TRADES.map((trade) => ({ id: trade, text: t(`trades.${trade}`) }))}
+      getSpeech={() => getTradeSpeech(t)}
       footer={
         <>
           <FieldError message={fieldState.error?.message} />
