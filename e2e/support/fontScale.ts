@@ -20,7 +20,7 @@ export async function emulateFontScale(page: Page, fontScale: number) {
 
     function getScale(element: HTMLElement) {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+      for (let depth = 0; fiber && depth < 5; depth += 1, fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
         if (allowFontScaling === false) return 1;
         if (maxFontSizeMultiplier) return Math.min(systemScale, maxFontSizeMultiplier);

@@ -26,8 +26,12 @@ export function EntryCard({ entry, onOpen, onEdit }: EntryCardProps) {
         <TradeTile trade={entry.trade} />
         <View style={styles.names}>
           <Text variant="subtitle">{getEntryTitle(entry, t)}</Text>
+          {entry.employerName ? (
+            <Text variant="small" tone="muted">
+              {entry.employerName}
+            </Text>
+          ) : null}
           <Text variant="small" tone="muted">
-            {entry.employerName && `${entry.employerName} · `}
             <Text bold>{formatRupees(entry.dailyWage)}</Text> {t('common.perDay')}
           </Text>
         </View>
