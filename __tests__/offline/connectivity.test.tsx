@@ -42,6 +42,25 @@ test.each([
   expect(app.current.isOnline).toBe(expected);
 });
 
+test('a response that is processed after a disconnection does not count as online', async () => {
+  const { device, app } = await launchJobsScreen();
+  device.api.handle('GET /jobs', async () => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return respondWith(createPage([job]));
+  });
+  await runAction(() => void app.current.jobs.refresh());
+  await device.setOnline(false);
+  await advanceTime(100);
+  expect(app.current.isOnline).toBe(false);
+});
+
+test('a reachable server overrides a NetInfo that wrongly reports no connection', async () => {
+  const { device, app } = await launchJobsScreen();
+  await device.emitNetInfo(false, false);
+  await advanceTime(2_000);
+  expect(app.current.isOnline).toBe(true);
+});
+
 test('a timeout while NetInfo says online keeps the list and counts as offline', async () => {
   const { device, app } = await launchJobsScreen();
   device.api.connection = 'stalled';

@@ -9,9 +9,13 @@ import { getBackoffDelay } from './backoff';
 const REACHABLE_RECHECK_MS = 24 * 60 * 60 * 1000;
 const UNREACHABLE_RECHECK_MS = 60 * 1000;
 
+let isDeviceDisconnected = false;
+
 /** A request's result overrides NetInfo, which reports online with an exhausted data pack. */
 export function recordRequestResult(error: ApiError | null): void {
-  onlineManager.setOnline(!isConnectionError(error));
+  if (isConnectionError(error)) onlineManager.setOnline(false);
+  // A response that was received just before a disconnection can be processed after it.
+  else if (!isDeviceDisconnected) onlineManager.setOnline(true);
 }
 
 /** Calls `listener` when the app comes online or returns to the foreground. */
@@ -65,12 +69,14 @@ export function startConnectivityMonitor(apiUrl: string): () => void {
   const stopHealthProbe = startHealthProbe(apiUrl);
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Both fields are null while unknown, which counts as online.
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+    isDeviceDisconnected = isConnected === false;
+    onlineManager.setOnline(!isDeviceDisconnected && isInternetReachable !== false);
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state !== 'background');
   });
   return () => {
+    isDeviceDisconnected = false;
     stopHealthProbe();
     unsubscribeNetInfo();
     appStateSubscription.remove();
