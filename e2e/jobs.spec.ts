@@ -155,6 +155,25 @@ test('reads the list card by card and highlights the current card', async ({
     ]);
 });
 
+test('starts reading at the first card in view', async ({ page, home, worker, openApp }) => {
+  const { id: employerId } = await createEmployer();
+  await Promise.all(
+    [1, 2, 3, 4, 5, 6].map((distanceKm) => createJobAt(home, distanceKm, { employerId })),
+  );
+  const speech = await recordSpeech(page);
+  await openApp({ worker });
+  const thirdCard = page.getByTestId('job-card').nth(2);
+
+  // The list reports the cards in view some time after the scroll.
+  await expect(async () => {
+    const spokenCount = (await speech.getSpokenTexts()).length;
+    await thirdCard.evaluate((card) => card.scrollIntoView());
+    await getButton(page, 'Read aloud').click();
+    await getButton(page, 'Read aloud').waitFor();
+    expect((await speech.getSpokenTexts())[spokenCount + 1]).toContain('3 kilometres away');
+  }).toPass();
+});
+
 test('reads an English job aloud in Hindi', async ({ page, home, worker, openApp }) => {
   await createJobAt(home, 1.2, { title: 'Boundary wall brickwork' });
   const speech = await recordSpeech(page);

@@ -163,3 +163,13 @@ test('a reinstated worker returns to Jobs', async ({ page, worker, openApp }) =>
 
   await expect(page.getByText('No jobs near you yet')).toBeVisible();
 });
+
+test('a suspended worker can sign out', async ({ page, t, worker, openApp }) => {
+  await setUserStatus(worker.userId, 'suspended');
+  await openApp({ worker });
+
+  await getButton(page, 'Sign out').click();
+  await getSheetButton(page, 'Sign out').click();
+
+  await expect(getField(page, t('onboarding.signIn.phone'))).toBeVisible();
+});

@@ -9,16 +9,18 @@ interface ListScript<Item> {
   /** The sentences of the empty state. */
   empty: string[];
   describeItem: (item: Item) => SpeechItem[];
+  /** The first item to read. Defaults to 0. */
+  startIndex?: number;
 }
 
 /** Returns the speech for a list in its loading, error, empty or loaded state. */
 export function describeList<Item>(
   { items, error }: { items: readonly Item[] | undefined; error: unknown },
   language: Language,
-  { intro, empty, describeItem }: ListScript<Item>,
+  { intro, empty, describeItem, startIndex }: ListScript<Item>,
 ): SpeechItem[] {
   const t = i18n.getFixedT(language);
   if (!items) return [{ text: error ? t(`errors.${getErrorKey(error)}`) : t('common.loading') }];
   if (items.length === 0) return empty.map((text) => ({ text }));
-  return [{ text: intro }, ...items.flatMap(describeItem)];
+  return [{ text: intro }, ...items.slice(startIndex).flatMap(describeItem)];
 }

@@ -28,7 +28,6 @@ export * from './RadioMark';
 export * from './Screen';
 export * from './SegmentedControl';
 export * from './Sheet';
-export * from './SheetReadAloudButton';
 export * from './Skeleton';
 export * from './SkeletonCards';
 export * from './SpokenSheet';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Trade } from '../../api/types';
-import { TRADES } from '../../utils/trades';
-import { Chip, Sheet, SheetReadAloudButton, TradePicker, type SheetProps } from '../common';
+import { getTradeSpeech } from '../../speech/profileSpeech';
+import { Chip, SpokenSheet, TradePicker, type SheetProps } from '../common';
 
 interface TradeFilterSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   selectedTrade: Trade | undefined;
@@ -13,10 +13,7 @@ interface TradeFilterSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> 
 export function TradeFilterSheet({ selectedTrade, onSelect, ...sheet }: TradeFilterSheetProps) {
   const { t } = useTranslation();
   const title = t('jobs.filters.tradeTitle');
-  const getSpeech = () => [
-    { text: title },
-    ...TRADES.map((trade) => ({ id: trade, text: t(`trades.${trade}`) })),
-  ];
+  const getSpeech = () => [{ text: title }, ...getTradeSpeech(t)];
 
   function selectTrade(trade: Trade | undefined) {
     sheet.onClose();
@@ -24,7 +21,7 @@ export function TradeFilterSheet({ selectedTrade, onSelect, ...sheet }: TradeFil
   }
 
   return (
-    <Sheet {...sheet} title={title} headerRight={<SheetReadAloudButton getSpeech={getSpeech} />}>
+    <SpokenSheet {...sheet} title={title} getSpeech={getSpeech}>
       <Chip
         label={t('jobs.filters.allTrades')}
         icon="apps"
@@ -32,6 +29,6 @@ export function TradeFilterSheet({ selectedTrade, onSelect, ...sheet }: TradeFil
         onPress={() => selectTrade(undefined)}
       />
       <TradePicker value={selectedTrade} onChange={selectTrade} />
-    </Sheet>
+    </SpokenSheet>
   );
 }

@@ -3,8 +3,6 @@ export const suspension = {
   message: 'You cannot see or apply for jobs for now. If you think this is a mistake, talk to us.',
   checkAgain: 'Check again',
   stillSuspended: 'Your account is still suspended.',
-  signOut: 'Sign out',
-  deleteAccount: 'Delete account',
   speech: 'Tap the green phone to call support.',
   contact: {
     call: 'Call support',

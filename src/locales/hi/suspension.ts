@@ -6,8 +6,6 @@ export const suspension: Translation<typeof english> = {
   message: 'अभी आप काम नहीं देख सकते और अर्ज़ी नहीं दे सकते। अगर यह गलती लगे, तो हमसे बात करें।',
   checkAgain: 'फिर से देखें',
   stillSuspended: 'आपका खाता अभी भी रुका हुआ है।',
-  signOut: 'साइन आउट करें',
-  deleteAccount: 'खाता मिटाएँ',
   speech: 'मदद के लिए हरे फ़ोन वाला बटन दबाएँ।',
   contact: {
     call: 'मदद के लिए फ़ोन करें',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -49,6 +49,10 @@ function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
   const jobs = useJobs(filters);
   const serverCount = useJobCount(filters);
   usePrefetchWageGuides(jobs.items);
+  const firstVisibleIndex = useRef(0);
+  const setFirstVisibleIndex = useCallback((index: number) => {
+    firstVisibleIndex.current = index;
+  }, []);
 
   const jobCount =
     jobs.items && !jobs.hasMore ? { count: jobs.items.length, capped: false } : serverCount;
@@ -65,6 +69,7 @@ function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
         t('jobs.speech.widenHint'),
       ],
       describeItem: (job) => [{ id: job.id, text: describeJob(job, language) }],
+      startIndex: firstVisibleIndex.current,
     });
 
   return (
@@ -80,6 +85,7 @@ function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
         key={`${filters.radius}/${filters.trade}/${filters.minWage}`}
         testID="job-list"
         list={jobs}
+        onFirstVisibleIndexChange={setFirstVisibleIndex}
         getItemId={(job) => job.id}
         renderItem={({ item }) => <JobCard job={item} hasAcceptedInvitation={isAccepted(item)} />}
         header={

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorKey } from '../../api/errors';
 import { Button, EmptyState, ListGroup, ListRow, Screen } from '../../components/common';
+import { SignOutSheet } from '../../components/profile/SignOutSheet';
 import { SupportContact } from '../../components/support/SupportContact';
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -10,8 +12,9 @@ import type { RootScreenProps } from '../../navigation/types';
 
 export function SuspendedScreen({ navigation }: RootScreenProps<'Suspended'>) {
   const { t } = useTranslation();
-  const { checkSession, signOut } = useSession();
+  const { checkSession } = useSession();
   const { showToast, showErrorToast } = useToast();
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
   const sessionCheck = useMutation({
     mutationFn: checkSession,
     onError: (error) =>
@@ -39,16 +42,17 @@ export function SuspendedScreen({ navigation }: RootScreenProps<'Suspended'>) {
       <ListGroup>
         <ListRow
           icon="log-out-outline"
-          label={t('suspension.signOut')}
-          onPress={() => signOut().catch(showErrorToast)}
+          label={t('profile.signOut.label')}
+          onPress={() => setIsSignOutSheetOpen(true)}
         />
         <ListRow
           icon="trash-outline"
-          label={t('suspension.deleteAccount')}
+          label={t('deletion.title')}
           destructive
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListGroup>
+      <SignOutSheet visible={isSignOutSheetOpen} onClose={() => setIsSignOutSheetOpen(false)} />
     </Screen>
   );
 }
