@@ -15,7 +15,7 @@ const english = new Map(flattenTexts(en));
 const hindi = new Map(flattenTexts(hi));
 
 // Names and tokens that are the same in both languages.
-const SHARED_WORDS = /{{.+?}}|RozKaam|DELETE|\b[A-Z]{2,}\b/g;
+const SHARED_WORDS = /{{.+?}}|RozKaam|GeoNames|\b[A-Z]{2,}\b/g;
 
 test('Hindi has the keys of English', () => {
   expect([...hindi.keys()].sort()).toEqual([...english.keys()].sort());
@@ -36,7 +36,8 @@ test('each Hindi text uses the variables of the English one', () => {
 });
 
 test('no Hindi text is left in English', () => {
-  const untranslated = [...hindi].filter(
+  const visibleTexts = [...hindi].filter(([key]) => !key.endsWith('.id'));
+  const untranslated = visibleTexts.filter(
     ([, text]) =>
       !/\p{Script=Devanagari}/u.test(text) && /[a-z]/i.test(text.replace(SHARED_WORDS, '')),
   );

@@ -58,5 +58,6 @@ export function getTextStyle(variant: TextVariant, text: string, bold = false): 
 
 /** Limits the system font scale of the large variants, so that one word fits a line. */
 export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'title') return 1.7;
   return variants[variant].fontSize >= variants.amount.fontSize ? 1.4 : 2;
 }

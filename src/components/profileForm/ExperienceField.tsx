@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EXPERIENCE_RANGE } from '../../utils/profileForm';
 import { NumberField } from './NumberField';
 
-const PRESETS = [0, 2, 5, 10, 20];
+const PRESETS = [0, 2, 5, 10];
 
 export function ExperienceField() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { WAGE_RANGE } from '../../utils/profileForm';
 import { formatRupees } from '../../utils/rupees';
 import { NumberField } from './NumberField';
 
-const PRESETS = [500, 600, 800, 1000];
+const PRESETS = [600, 800, 1000];
 const STEP_RUPEES = 50;
 
 export function WageField({ children }: { children?: ReactNode }) {

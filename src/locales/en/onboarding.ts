@@ -107,7 +107,7 @@ export const onboarding = {
       outsideIndia: 'Your phone shows a place outside India. Type your area or PIN code below.',
     },
     search: 'Area, village or PIN code',
-    searchExample: 'Laxmi Nagar or 110092',
+    searchExample: 'Patna or 800001',
     noMatchTitle: 'No place found',
     noMatchName: 'Try your PIN code or the nearest town.',
     noMatchPin: 'Check the PIN code, or try the name of the nearest town.',

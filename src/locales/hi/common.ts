@@ -4,7 +4,6 @@ import type { Translation } from '../types';
 export const common: Translation<typeof english> = {
   appName: 'RozKaam',
   back: 'वापस',
-  cancel: 'रहने दें',
   close: 'बंद करें',
   continue: 'आगे बढ़ें',
   done: 'हो गया',

@@ -30,7 +30,7 @@ export const onboarding: Translation<typeof english> = {
   },
   code: {
     title: 'SMS में आया कोड डालें।',
-    sentTo: 'इस नंबर पर भेजा:',
+    sentTo: 'भेजा गया:',
     label: '6 अंकों का कोड',
     changeNumber: 'नंबर बदलें',
     resendIn: '{{time}} बाद दोबारा भेज सकते हैं',
@@ -92,7 +92,7 @@ export const onboarding: Translation<typeof english> = {
     experienceRange: '{{min}} से {{max}} तक की पूरी संख्या लिखें।',
     wage: 'एक दिन की कितनी दिहाड़ी चाहिए',
     wageRange: '{{min}} से {{max}} तक पूरे रुपये लिखें।',
-    wageGuide: 'आपके पास इस काम की आम दिहाड़ी {{wage}} है।',
+    wageGuide: 'आपके आस-पास इस काम की आम दिहाड़ी {{wage}} है।',
   },
   location: {
     privacy: 'काम देने वालों को आपका घर नहीं दिखता।',
@@ -106,7 +106,7 @@ export const onboarding: Translation<typeof english> = {
       outsideIndia: 'आपका फ़ोन भारत से बाहर की जगह बता रहा है। नीचे अपना इलाका या पिन कोड लिखें।',
     },
     search: 'इलाका, गाँव या पिन कोड',
-    searchExample: 'लक्ष्मी नगर या 110092',
+    searchExample: 'पटना या 800001',
     noMatchTitle: 'कोई जगह नहीं मिली',
     noMatchName: 'अपना पिन कोड या पास के शहर का नाम लिखकर देखें।',
     noMatchPin: 'पिन कोड जाँचें, या पास के शहर का नाम लिखकर देखें।',

@@ -71,8 +71,9 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
       <View>
         <Intro icon="chatbox-ellipses" title={t('onboarding.code.title')} />
         <View style={styles.recipient}>
-          <Text tone="secondary">
-            {t('onboarding.code.sentTo')} <Text bold>{formatPhone(phone)}</Text>
+          <Text tone="secondary">{t('onboarding.code.sentTo')}</Text>
+          <Text tone="secondary" bold>
+            {formatPhone(phone)}
           </Text>
           <Touchable
             aria-label={t('onboarding.code.changeNumber')}
@@ -110,8 +111,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     marginBottom: spacing.xs,
   },
-  change: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  change: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
 });
