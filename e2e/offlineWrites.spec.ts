@@ -1,43 +1,13 @@
-import type { Page } from '@playwright/test';
 import { Client } from 'pg';
 
-import {
-  applyToJob,
-  createJob,
-  createWorker,
-  inviteWorker,
-  partner,
-  type TestWorker,
-} from './support/api';
+import { applyToJob, createJob, inviteWorker, partner } from './support/api';
 import { runSql } from './support/database';
 import { DATABASE_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import {
-  interceptApi,
-  readDeviceStorage,
-  waitForCache,
-  waitForEmptyOutbox,
-} from './support/network';
-import { getButton, signIn } from './support/onboarding';
+import { interceptApi, waitForCache, waitForEmptyOutbox } from './support/network';
+import { getButton } from './support/onboarding';
+import { listApplicationStatuses, queueApplication, QUEUED_LABEL } from './support/outbox';
 import { findFreePort, startServer } from './support/server';
-
-const QUEUED_LABEL = 'Will send when online';
-
-async function listApplicationStatuses(worker: TestWorker) {
-  const { data } = await worker.api.GET('/applications');
-  return data!.items.map(({ status }) => status);
-}
-
-async function queueApplication(page: Page) {
-  await getButton(page, 'Apply').click();
-  await expect(page.getByTestId('job-card')).toContainText(QUEUED_LABEL);
-}
-
-async function signOut(page: Page) {
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText('1 action has not been sent yet')).toBeVisible();
-  await getButton(page, 'Sign out').last().click();
-}
 
 test('an application made in airplane mode is created after reconnect', async ({
   page,
@@ -264,38 +234,4 @@ test('a report made offline is sent after reconnect', async ({
   await waitForEmptyOutbox(page);
   const { data } = await worker.api.GET('/reports');
   expect(data!.items).toMatchObject([{ targetId: job.id, reason: 'fake_job' }]);
-});
-
-test('on a shared phone, an unsent application waits for its own user', async ({
-  page,
-  home,
-  t,
-  openApp,
-  openTab,
-}) => {
-  const first = await createWorker({ ...home, name: 'First Worker' });
-  const second = await createWorker({ ...home, name: 'Second Worker' });
-  await createJob(home);
-  const network = await interceptApi(page);
-  await openApp({ worker: first });
-  await waitForCache(page, 'First Worker');
-  network.state = 'offline';
-  await queueApplication(page);
-  await openTab('Profile');
-  await signOut(page);
-  await expect(getButton(page, t('onboarding.signIn.submit'))).toBeVisible();
-
-  network.state = 'online';
-  await page.reload();
-  await signIn(page, t, second.phone);
-  await expect(getButton(page, 'Apply')).toBeVisible();
-  await openTab('MyJobs');
-  await expect(page.getByText('You have not applied yet')).toBeVisible();
-  expect(await readDeviceStorage(page)).not.toContain('First Worker');
-  expect(await listApplicationStatuses(first)).toEqual([]);
-
-  await openApp({ worker: first });
-  await waitForEmptyOutbox(page);
-  expect(await listApplicationStatuses(first)).toEqual(['applied']);
-  expect(await listApplicationStatuses(second)).toEqual([]);
 });

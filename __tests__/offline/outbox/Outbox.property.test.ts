@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { flushPromises } from '../support/FakeClock';
 import { OUTCOMES, OutboxSimulation, TAP_TYPES, USER_IDS } from '../support/OutboxSimulation';
