@@ -19,10 +19,14 @@ function getQueryParameter(name: string): string | null {
   return isBrowser ? new URLSearchParams(window.location.search).get(name) : null;
 }
 
-/** The dev server runs on the computer that serves the bundle. */
+/** By default the dev server runs on the computer that serves the bundle. */
 function getApiUrl(): string {
   const host = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-  return getQueryParameter('api') ?? `http://${host}:${DEV_SERVER_PORT}`;
+  return (
+    getQueryParameter('api') ??
+    process.env.EXPO_PUBLIC_API_URL ??
+    `http://${host}:${DEV_SERVER_PORT}`
+  );
 }
 
 // Only Expo Go for Android includes Google Maps, and the module throws on import in a browser.
