@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 import {
   createJobAt,
   createWageGuideJobs,
+  expireCachedJobs,
   getSheetButton,
   getVisibleText,
   openJob,
@@ -148,7 +149,7 @@ test.describe('a job that changed after the list loaded', () => {
     await openApp({ worker });
     await page.getByText(job.title).waitFor();
     await updateJob(job.id, { status: 'filled' });
-    await page.clock.fastForward('02:00');
+    await expireCachedJobs(page);
 
     await openJob(page, job.title);
 
@@ -161,7 +162,7 @@ test.describe('a job that changed after the list loaded', () => {
     await openApp({ worker });
     await page.getByText(job.title).waitFor();
     await removeJob(job.id);
-    await page.clock.fastForward('02:00');
+    await expireCachedJobs(page);
 
     await page.getByText(job.title).click();
     await getButton(page, 'Find jobs').click();

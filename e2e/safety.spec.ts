@@ -152,7 +152,9 @@ test('a suspension replaces the open app with the notice and the support contact
   await expect(page.getByRole('tab')).toHaveCount(0);
 });
 
-test('a reinstated worker returns to Jobs', async ({ page, worker, openApp }) => {
+test('"Check again" returns a reinstated worker to Jobs', async ({ page, worker, openApp }) => {
+  // A live update would end the suspension before the tap.
+  await page.routeWebSocket(/\/live$/, () => {});
   await setUserStatus(worker.userId, 'suspended');
   await openApp({ worker });
   await getButton(page, 'Check again').click();

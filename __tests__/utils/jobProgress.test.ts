@@ -2,8 +2,9 @@ import {
   formatReportingTime,
   getEngagementPhase,
   getJobProgress,
+  sortActiveHiresFirst,
 } from '../../src/utils/jobProgress';
-import { createInvitation, createJob } from '../offline/support/records';
+import { createApplication, createInvitation, createJob } from '../offline/support/records';
 
 const DAY_BEFORE_START = Date.parse('2027-01-10T12:00+05:30');
 const THIRD_DAY = Date.parse('2027-01-13T12:00+05:30');
@@ -67,5 +68,18 @@ describe('formatReportingTime', () => {
 
   test('names no past day while the job runs', () => {
     expect(formatReportingTime(job, engagement, 'hi', THIRD_DAY)).toBe('रोज़ सुबह 8:00 बजे');
+  });
+});
+
+describe('sortActiveHiresFirst', () => {
+  const applied = createApplication(createJob({ id: 'job-2' }));
+  const hired = createApplication(job, { status: 'hired', engagement });
+
+  test('moves a running hire above a newer application', () => {
+    expect(sortActiveHiresFirst([applied, hired], THIRD_DAY)).toEqual([hired, applied]);
+  });
+
+  test('leaves a hire that has ended in date order', () => {
+    expect(sortActiveHiresFirst([applied, hired], DAY_AFTER_END)).toEqual([applied, hired]);
   });
 });

@@ -4,6 +4,7 @@ import {
   chooseFilter,
   createJobAt,
   createWageGuideJobs,
+  expireCachedJobs,
   getVisibleText,
   openJob,
   removeJob,
@@ -110,7 +111,7 @@ test('job detail of a job that has ended', async ({ page, t, home, worker, openA
   await expect(page.getByText(closedJob.title)).toBeVisible();
   await updateJob(closedJob.id, { status: 'filled' });
   await removeJob(removedJob.id);
-  await page.clock.fastForward('02:00');
+  await expireCachedJobs(page);
 
   await openJob(page, closedJob.title);
   await expect(getVisibleText(page, t('jobs.detail.closedMessage'))).toBeVisible();

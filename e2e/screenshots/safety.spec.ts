@@ -34,7 +34,7 @@ test('report', async ({ page, context, t, language, home, worker, openApp }) => 
 
   await getButton(page, t('reports.form.submit')).click();
   await expect(page.getByText(t('reports.confirmation.sent'))).toBeVisible();
-  await capture(page, 'report-sent');
+  await captureWhole(page, 'report-sent');
 
   await getButton(page, t('common.done')).click();
   await context.setOffline(true);
@@ -42,7 +42,7 @@ test('report', async ({ page, context, t, language, home, worker, openApp }) => 
   await page.getByRole('radio', { name: t('reports.reasons.abusive') }).click();
   await getButton(page, t('reports.form.submit')).click();
   await expect(page.getByText(t('reports.confirmation.queued'))).toBeVisible();
-  await capture(page, 'report-queued');
+  await captureWhole(page, 'report-queued');
 
   await getButton(page, t('reports.options.block')).click();
   await capture(page, 'block');

@@ -62,6 +62,11 @@ export async function setUserStatus(id: string, status: Schemas['UserModeration'
   await moderator.PATCH('/moderation/users/{id}', { params: { path: { id } }, body: { status } });
 }
 
+/** Makes the cached jobs stale. It fires no timer, so nothing is refetched until it is opened. */
+export async function expireCachedJobs(page: Page) {
+  await page.clock.setSystemTime(Date.now() + 2 * 60_000);
+}
+
 /** Skips the screens that stay mounted behind the current one. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page

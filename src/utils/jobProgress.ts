@@ -1,4 +1,5 @@
 import type {
+  Application,
   ApplicationStatus,
   Engagement,
   Invitation,
@@ -53,6 +54,19 @@ export function canWithdraw(status: ProgressStatus | undefined): boolean {
 export function getEngagementPhase(job: Job, engagement: Engagement, now = Date.now()) {
   if (engagement.cancelled) return 'cancelled';
   return getJobSchedule(job, now).phase === 'ended' ? 'ended' : 'active';
+}
+
+/** Moves the jobs that the worker has to report to above newer applications. */
+export function sortActiveHiresFirst<Item extends Application>(
+  applications: readonly Item[],
+  now = Date.now(),
+): Item[] {
+  const isActiveHire = ({ job, engagement }: Item) =>
+    engagement !== undefined && getEngagementPhase(job, engagement, now) === 'active';
+  return [
+    ...applications.filter(isActiveHire),
+    ...applications.filter((application) => !isActiveHire(application)),
+  ];
 }
 
 /** Formats when to be at the site: "Tomorrow, 8:00 am", or "Every day, 8:00 am" once running. */

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Job } from '../../api/types';
+import { sizes } from '../../theme';
 import type { JobProgress } from '../../utils/jobProgress';
 import { Notice, Text } from '../common';
 import { ApplyButton } from '../jobs/ApplyButton';
@@ -47,14 +49,19 @@ export function JobDetailFooter({ job, progress, isWaiting }: JobDetailFooterPro
   const hasApplied = progress.stage === 'responded';
   return (
     <>
-      <ApplyButton job={job} hasApplied={hasApplied} />
-      {isWaiting ? (
-        <QueuedLabel />
+      {hasApplied && isWaiting ? (
+        <QueuedLabel style={styles.queued} />
       ) : (
-        <Text variant="small" tone="muted" align="center" maxFontSizeMultiplier={1.4}>
-          {t(hasApplied ? 'myJobs.nextStep.applied' : 'jobs.detail.applyShares')}
-        </Text>
+        <ApplyButton job={job} hasApplied={hasApplied} />
       )}
+      <Text variant="small" tone="muted" align="center" maxFontSizeMultiplier={1.4}>
+        {t(hasApplied && !isWaiting ? 'myJobs.nextStep.applied' : 'jobs.detail.applyShares')}
+      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the button that it replaces, so a second tap lands on nothing else.
+  queued: { minHeight: sizes.primaryButton, alignItems: 'center' },
+});

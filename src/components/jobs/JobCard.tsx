@@ -45,6 +45,6 @@ export const JobCard = memo(function JobCard({ job, hasAcceptedInvitation }: Job
 });
 
 const styles = StyleSheet.create({
-  apply: { minWidth: sizes.tile.xl + spacing.sm },
+  apply: { flexGrow: 1, minWidth: sizes.tile.xl + spacing.sm },
   pill: { alignSelf: 'center' },
 });

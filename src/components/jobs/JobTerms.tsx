@@ -8,6 +8,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { getJobSchedule } from '../../utils/jobSchedule';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatRupees } from '../../utils/rupees';
 import { Text, Touchable } from '../common';
 
@@ -24,10 +25,10 @@ export function JobTerms({ job, children }: { job: Job; children?: ReactNode }) 
   const { phase, dayCount } = getJobSchedule(job);
   const dates =
     phase === 'running'
-      ? t('jobs.daysLeft', { count: dayCount })
+      ? preventLineBreaks(t('jobs.daysLeft', { count: dayCount }))
       : t('jobs.schedule', {
           day: formatDay(job.startDate, language),
-          duration: t('common.days', { count: dayCount }),
+          duration: preventLineBreaks(t('common.days', { count: dayCount })),
         });
 
   return (
@@ -54,6 +55,7 @@ export function JobTerms({ job, children }: { job: Job; children?: ReactNode }) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  terms: { flexGrow: 1, flexShrink: 1 },
+  // The large factor leaves a trailing button that can grow at its own width until it wraps.
+  terms: { flexGrow: 1000, flexShrink: 1 },
   wage: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

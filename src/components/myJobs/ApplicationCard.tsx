@@ -6,6 +6,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import type { ApplicationItem } from '../../hooks/useApplications';
 import { formatTimeAgo } from '../../utils/dates';
 import { canWithdraw } from '../../utils/jobProgress';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatRupees } from '../../utils/rupees';
 import { Card, ProgressSegments, Text } from '../common';
 import { JobHeading } from '../jobs/JobHeading';
@@ -34,7 +35,7 @@ export const ApplicationCard = memo(function ApplicationCard({
         <Text variant="small" tone="muted">
           {`${job.employer.name} · `}
           <Text bold>{formatRupees(engagement?.agreedWage ?? job.dailyWage)}</Text>
-          {` ${t('common.perDay')}`}
+          {preventLineBreaks(` ${t('common.perDay')}`)}
         </Text>
       </JobHeading>
       {completedSteps > 0 && (

@@ -8,6 +8,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { openNotification } from '../../navigation/notificationRoutes';
 import { colors, radius, shadows, spacing, type Tone } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatRupees } from '../../utils/rupees';
 import { Card, Icon, IconTile, StatusPill, Text, TradeTile, type IconName } from '../common';
 
@@ -38,7 +39,7 @@ export const NotificationCard = memo(function NotificationCard({
   function formatDetails() {
     if (reportStatus) return t(`reports.outcome.${reportStatus}`);
     if (!job) return type === 'referral' ? t('notifications.referralMessage') : null;
-    const wage = `${formatRupees(job.dailyWage)} ${t('common.perDay')}`;
+    const wage = preventLineBreaks(`${formatRupees(job.dailyWage)} ${t('common.perDay')}`);
     return `${job.title}\n${job.employerName} · ${wage}`;
   }
   const details = formatDetails();

@@ -29,17 +29,7 @@ export function ReportConfirmation({
   return (
     <Screen
       getSpeech={() => [{ text: title }, { text: message }]}
-      footer={
-        <>
-          <Button
-            label={t('reports.options.block')}
-            icon="ban"
-            variant="secondary"
-            onPress={() => setIsBlockSheetOpen(true)}
-          />
-          <Button label={t('common.done')} onPress={onDone} />
-        </>
-      }
+      footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <EmptyState
         icon={result === 'queued' ? 'time' : 'checkmark'}
@@ -49,6 +39,12 @@ export function ReportConfirmation({
       >
         {result === 'queued' && <QueuedLabel style={styles.queued} />}
       </EmptyState>
+      <Button
+        label={t('reports.options.block')}
+        icon="ban"
+        variant="secondary"
+        onPress={() => setIsBlockSheetOpen(true)}
+      />
       {isBlockSheetOpen && (
         <BlockSheet
           employer={employer}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { colors, sizes, spacing } from '../../theme';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { IconTile, Notice, OptionSheet, Text, Touchable, type SheetOption } from '../common';
 import { BlockSheet } from './BlockSheet';
 
@@ -63,7 +64,7 @@ export function SafetyNotice({ job, variant = 'tinted', onBlocked }: SafetyNotic
         <Notice tone="waiting" style={variant === 'plain' && styles.plain}>
           {`${t('reports.neverPay')} `}
           <Text bold style={styles.link}>
-            {t('reports.reportOrBlock')}
+            {preventLineBreaks(t('reports.reportOrBlock'))}
           </Text>
         </Notice>
       </Touchable>

@@ -32,6 +32,7 @@ export function SupportContact() {
           leading={<IconTile icon="call" tone="success" size="sm" shape="circle" />}
           label={t('suspension.contact.call')}
           description={formatPhone(info.supportPhone)}
+          trailing={false}
           onPress={() => callPhone(info.supportPhone)}
         />
       ) : null}
@@ -40,6 +41,7 @@ export function SupportContact() {
           leading={<IconTile icon="mail" tone="info" size="sm" shape="circle" />}
           label={t('suspension.contact.email')}
           description={info.supportEmail}
+          trailing={false}
           onPress={() => writeEmail(info.supportEmail)}
         />
       ) : null}

@@ -48,7 +48,7 @@ export const jobs: Translation<typeof english> = {
     left: 'बाकी',
     distance: 'दूरी',
     map: '{{locality}} का नक्शा',
-    applyShares: 'आपका नाम, काम और आधार जाँच का हाल जाएगा',
+    applyShares: 'उन्हें आपका नाम, काम और जाँच का निशान दिखेगा',
     closedMessage: 'इस काम के लिए अब और लोग नहीं चाहिए।',
     removedTitle: 'यह काम अब नहीं है',
     removedMessage: 'इसे हटा दिया गया है। इसके लिए किसी को पैसे न दें।',

@@ -55,7 +55,7 @@ export const myJobs: Translation<typeof english> = {
     everyDay: 'रोज़ {{time}}',
     agreedWage: 'तय दिहाड़ी: {{wage}}',
     call: 'फ़ोन करें',
-    diary: 'काम की डायरी',
+    diary: 'डायरी खोलें',
   },
   invitation: {
     invited: 'आपको इस काम पर बुलाया है',

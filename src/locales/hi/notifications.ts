@@ -16,6 +16,6 @@ export const notifications: Translation<typeof english> = {
     job_cancelled: 'आपका काम रद्द हो गया',
     report_outcome: 'आपकी शिकायत का जवाब आया',
     referral: 'आपके लिंक से कोई जुड़ा',
-    job_alert: 'आपके पास में नया काम',
+    job_alert: 'आस-पास नया काम आया',
   },
 };

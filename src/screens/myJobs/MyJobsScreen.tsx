@@ -12,11 +12,13 @@ import { useInvitations, usePendingInvitationCount } from '../../hooks/useInvita
 import type { TabParamList } from '../../navigation/types';
 import { describeList } from '../../speech/listSpeech';
 import { describeApplication, describeInvitation } from '../../speech/progressSpeech';
+import { sortActiveHiresFirst } from '../../utils/jobProgress';
 
 export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'MyJobs'>) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const applications = useApplications();
+  const { items, ...applicationList } = useApplications();
+  const applications = { ...applicationList, items: items && sortActiveHiresFirst(items) };
   const invitations = useInvitations();
   const pendingCount = usePendingInvitationCount();
   const segment = route.params?.segment ?? 'applied';
