@@ -28,7 +28,8 @@ export default defineConfig<Options>({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/bench/**'] },
+    { name: 'bench', testDir: 'e2e/bench' },
     ...LANGUAGES.flatMap((language) =>
       SCREEN_VARIANTS.map(({ name, viewport, fontScale }) => ({
         name: `${language}-${name}`,
