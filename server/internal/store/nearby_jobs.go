@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -12,24 +13,12 @@ import (
 func (s *Store) ListNearbyJobs(
 	ctx context.Context, search model.JobSearch, request model.PageRequest,
 ) (model.Page[model.JobListing], error) {
-	query := newNearbyQuery(search, s.now())
-	if request.Cursor != "" {
-		cursor, err := decodeCursor[distanceCursor](request.Cursor)
-		if err != nil {
-			return model.Page[model.JobListing]{}, err
-		}
-		query.startAfter(cursor)
+	statement, err := BuildNearbyJobsStatement(search, request, s.now())
+	if err != nil {
+		return model.Page[model.JobListing]{}, err
 	}
-	statement := `
-		SELECT job.id, job.employer_id, employers.name, employers.verified, job.title, job.trade,
-			job.description, job.daily_wage, job.lat, job.lng, job.locality, job.start_date,
-			job.duration_days, job.created_at, job.distance_km,
-			(SELECT status FROM applications WHERE job_id = job.id AND worker_id = @worker)
-		FROM (` + query.buildNearestSQL(request.Limit+1) + `) job
-		JOIN employers ON employers.id = job.employer_id
-		ORDER BY job.distance_km, job.id`
 	jobs := make([]model.JobListing, 0, request.Limit+1)
-	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+	err = statement.Run(ctx, s.pool, func(rows pgx.Rows) (err error) {
 		jobs, err = pgx.AppendRows(jobs, rows, scanNearbyJob)
 		return err
 	})
@@ -39,6 +28,26 @@ func (s *Store) ListNearbyJobs(
 	return buildPage(jobs, request.Limit, func(job model.JobListing) distanceCursor {
 		return distanceCursor{DistanceKm: job.DistanceKm, ID: job.ID}
 	})
+}
+
+// BuildNearbyJobsStatement returns the SQL of ListNearbyJobs, which the benchmark also runs bare.
+func BuildNearbyJobsStatement(search model.JobSearch, request model.PageRequest, now time.Time) (NearbyStatement, error) {
+	query := newNearbyQuery(search, now)
+	if request.Cursor != "" {
+		cursor, err := decodeCursor[distanceCursor](request.Cursor)
+		if err != nil {
+			return NearbyStatement{}, err
+		}
+		query.startAfter(cursor)
+	}
+	return query.bind(`
+		SELECT job.id, job.employer_id, employers.name, employers.verified, job.title, job.trade,
+			job.description, job.daily_wage, job.lat, job.lng, job.locality, job.start_date,
+			job.duration_days, job.created_at, job.distance_km,
+			(SELECT status FROM applications WHERE job_id = job.id AND worker_id = @worker)
+		FROM (` + query.buildNearestSQL(request.Limit+1) + `) job
+		JOIN employers ON employers.id = job.employer_id
+		ORDER BY job.distance_km, job.id`), nil
 }
 
 // scanNearbyJob scans IDs as arrays, because uuid.UUID would be formatted and parsed as text.
@@ -59,7 +68,7 @@ func (s *Store) CountNearbyJobs(ctx context.Context, search model.JobSearch, max
 	query := newNearbyQuery(search, s.now())
 	var count int
 	statement := "SELECT count(*) FROM (" + query.buildCandidatesSQL(maxCount) + ") job"
-	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+	err := query.bind(statement).Run(ctx, s.pool, func(rows pgx.Rows) (err error) {
 		count, err = pgx.CollectExactlyOneRow(rows, pgx.RowTo[int])
 		return err
 	})
@@ -74,7 +83,7 @@ func (s *Store) SampleWages(ctx context.Context, search model.JobSearch, sampleS
 		SELECT coalesce(round(percentile_cont(0.5) WITHIN GROUP (ORDER BY daily_wage)::numeric), 0)::int AS median_wage,
 			count(*) AS job_count, count(DISTINCT employer_id) AS employer_count
 		FROM (` + query.buildNearestSQL(sampleSize) + `) job`
-	err := query.run(ctx, s.pool, statement, func(rows pgx.Rows) (err error) {
+	err := query.bind(statement).Run(ctx, s.pool, func(rows pgx.Rows) (err error) {
 		sample, err = pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[model.WageSample])
 		return err
 	})

@@ -83,11 +83,21 @@ func (q *nearbyQuery) startAfter(cursor distanceCursor) {
 	q.args["after_id"] = [16]byte(cursor.ID)
 }
 
-// run sends the planner settings and statement in one round trip and one implicit transaction.
-func (q *nearbyQuery) run(ctx context.Context, pool *pgxpool.Pool, statement string, readRows func(pgx.Rows) error) error {
+// NearbyStatement is an SQL statement that needs plannerSettingsSQL.
+type NearbyStatement struct {
+	SQL  string
+	Args []any
+}
+
+func (q *nearbyQuery) bind(statementSQL string) NearbyStatement {
+	return NearbyStatement{SQL: statementSQL, Args: []any{q.args}}
+}
+
+// Run sends the planner settings and the statement in one round trip and one implicit transaction.
+func (statement NearbyStatement) Run(ctx context.Context, pool *pgxpool.Pool, readRows func(pgx.Rows) error) error {
 	var batch pgx.Batch
 	batch.Queue(plannerSettingsSQL)
-	batch.Queue(statement, q.args).Query(readRows)
+	batch.Queue(statement.SQL, statement.Args...).Query(readRows)
 	return pool.SendBatch(ctx, &batch).Close()
 }
 
