@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import cases from '../../server/internal/model/testdata/aadhaar_cases.json';
 import {

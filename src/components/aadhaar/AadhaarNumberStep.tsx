@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AadhaarVerification } from '../../hooks/useAadhaarVerification';
 import { AADHAAR_LENGTH, formatAadhaarNumber, isValidAadhaarNumber } from '../../utils/aadhaar';
 import { extractDigits } from '../../utils/digits';
-import { Button, Checkbox, Intro, Notice, Screen, TextField } from '../common';
+import { Button, Card, Checkbox, Intro, Notice, Screen, TextField } from '../common';
 
 interface AadhaarNumberStepProps {
   verification: AadhaarVerification;
@@ -68,7 +68,6 @@ export function AadhaarNumberStep({ verification, onBack }: AadhaarNumberStepPro
         ref={numberRef}
         label={t('aadhaar.number.label')}
         variant="amount"
-        placeholder="0000 0000 0000"
         inputMode="numeric"
         autoComplete="off"
         importantForAutofill="no"
@@ -77,12 +76,14 @@ export function AadhaarNumberStep({ verification, onBack }: AadhaarNumberStepPro
         hint={t('aadhaar.number.hint')}
         onChangeText={(text) => numberField.onChange(formatAadhaarNumber(text))}
       />
-      <Checkbox
-        label={t('aadhaar.number.consent')}
-        checked={consentField.value}
-        error={consentError?.message}
-        onChange={consentField.onChange}
-      />
+      <Card>
+        <Checkbox
+          label={t('aadhaar.number.consent')}
+          checked={consentField.value}
+          error={consentError?.message}
+          onChange={consentField.onChange}
+        />
+      </Card>
       <Notice tone="success" icon="lock-closed">
         {t('aadhaar.number.privacy')}
       </Notice>

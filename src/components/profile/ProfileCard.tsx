@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     minWidth: '45%',
+    justifyContent: 'space-between',
     padding: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.page,

@@ -46,7 +46,7 @@ export function SchemeLinks({ scheme: { id, officialUrl, helpline } }: { scheme:
         ) : null}
       </View>
       <View style={[styles.captions, !helpline && styles.centered]}>
-        {[host, helplineLabel].filter(Boolean).map((caption) => (
+        {[host?.replace(/^www\./, ''), helplineLabel].filter(Boolean).map((caption) => (
           <Text key={caption} variant="small" tone="muted" style={styles.caption}>
             {caption}
           </Text>

@@ -6,7 +6,8 @@ export const aadhaar = {
     hint: 'The code goes to the phone linked to your Aadhaar. That may be another phone.',
     incomplete: 'Enter all 12 digits.',
     invalid: 'This is not a valid Aadhaar number. Check it against your card.',
-    consent: 'I agree that RozKaam may check my name with an Aadhaar verification service.',
+    consent:
+      'I agree that RozKaam may send this number to a verification service to check my name.',
     consentRequired: 'Tick the box to agree.',
     privacy: 'We never store your full number, only the last 4 digits.',
     submit: 'Send code',

@@ -3,7 +3,7 @@ export const settings = {
   language: 'Language',
   work: 'Jobs and invitations',
   jobAlerts: 'New job alerts',
-  jobAlertsHint: 'Your work within 10 km. At most 3 a day, and none at night.',
+  jobAlertsHint: 'Jobs in your trade within 10 km. Up to 3 a day, none at night.',
   pauseInvitations: 'Pause invitations',
   pauseInvitationsHint: 'Employers cannot invite you. You can still apply.',
   help: 'Help and information',

@@ -11,7 +11,7 @@ export const wallet = {
   emptyMessage: 'The joining bonus is given only once for each mobile number.',
   invite: {
     title: 'Invite other workers',
-    joined_zero: 'Nobody has joined with your link yet',
+    joined_zero: 'Nobody has joined yet',
     joined_one: '{{count}} has joined with your link',
     joined_other: '{{count}} have joined with your link',
     reward: '{{amount}} for each new worker',

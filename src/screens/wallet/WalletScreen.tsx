@@ -1,12 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorKey } from '../../api/errors';
-import { Notice, PagedListView, Screen, Text } from '../../components/common';
+import {
+  Notice,
+  PagedListView,
+  Screen,
+  Skeleton,
+  SkeletonCards,
+  Text,
+} from '../../components/common';
 import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { InviteCard } from '../../components/wallet/InviteCard';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
 import { useWallet } from '../../hooks/useWallet';
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
+import { radius, sizes, spacing } from '../../theme';
+
+const BALANCE_SKELETON_HEIGHT = sizes.tile.xl + spacing.xl * 2;
 
 export function WalletScreen() {
   const { t } = useTranslation();
@@ -49,6 +60,12 @@ export function WalletScreen() {
             </>
           )
         }
+        skeleton={
+          <View style={styles.skeleton}>
+            <Skeleton height={BALANCE_SKELETON_HEIGHT} borderRadius={radius.highlight} />
+            <SkeletonCards count={2} />
+          </View>
+        }
         empty={
           <Notice icon="receipt" title={t('wallet.emptyTitle')}>
             {t('wallet.emptyMessage')}
@@ -58,3 +75,7 @@ export function WalletScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

@@ -120,7 +120,7 @@ input {
   display: grid;
   place-items: center;
   min-height: 54px;
-  padding: 8px 16px;
+  padding: 8px;
   border: 0;
   border-radius: 12px;
   background: var(--primary);
