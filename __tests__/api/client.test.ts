@@ -71,6 +71,23 @@ test('a request that its caller cancels is not reported as a connection failure'
   expect(onSettled).not.toHaveBeenCalled();
 });
 
+test('a request that was cancelled before the call reaches fetch as aborted', async () => {
+  const controller = new AbortController();
+  controller.abort();
+  await api.GET('/profile', { signal: controller.signal }).catch(() => undefined);
+  expect(fetchMock.mock.calls[0]?.[1].signal?.aborted).toBe(true);
+});
+
+test('a body that the timeout truncates is reported as a timeout', async () => {
+  jest.useFakeTimers();
+  fetchMock.mockImplementation((_request, { signal }) =>
+    rejectOnAbort(signal).catch(() => new Response('{"name":')),
+  );
+  const error = getError();
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  expect(getErrorKey(await error)).toBe('timeout');
+});
+
 test.each([
   [500, 'internal', true],
   [409, 'job_closed', false],

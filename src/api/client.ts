@@ -22,14 +22,16 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   const abort = () => controller.abort();
   const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
   request.signal.addEventListener('abort', abort);
+  if (request.signal.aborted) abort();
   try {
     const response = await fetch(request, { signal: controller.signal });
     const body = await response.text();
     validateResponse(response, body);
     return new Response(body || null, { status: response.status });
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(controller.signal.aborted ? 'timeout' : 'offline');
+    // On Android, an abort after the headers resolves with a truncated body instead of rejecting.
+    if (controller.signal.aborted) throw new ApiError('timeout');
+    throw error instanceof ApiError ? error : new ApiError('offline');
   } finally {
     clearTimeout(timer);
     request.signal.removeEventListener('abort', abort);
