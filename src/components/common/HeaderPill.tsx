@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function HeaderPill({ label }: { label: string }) {
   return (
     <View style={styles.pill}>
-      <Text variant="small" tone="muted" align="center" bold>
+      <Text variant="small" tone="muted" align="center" bold maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>

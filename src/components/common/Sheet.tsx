@@ -1,7 +1,12 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import {
+  initialWindowMetrics,
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 import { ScrollToViewContext } from './ScrollBody';
@@ -18,14 +23,27 @@ export interface SheetProps {
 }
 
 export function Sheet({ visible, ...props }: SheetProps) {
-  return visible ? <OpenSheet {...props} /> : null;
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    // A sheet covers the window, also where the offline banner has taken the top inset.
+    <SafeAreaInsetsContext
+      value={{ ...insets, top: initialWindowMetrics?.insets.top ?? insets.top }}
+    >
+      <OpenSheet {...props} />
+    </SafeAreaInsetsContext>
+  );
 }
 
 function OpenSheet({ onClose, title, headerRight, children }: Omit<SheetProps, 'visible'>) {
   const { t } = useTranslation();
   const sheetRef = useRef<ActionSheetRef>(null);
 
-  useEffect(() => sheetRef.current?.show(), []);
+  useEffect(() => {
+    // The library measures only a keyboard that opens later, so an open one would cover the sheet.
+    Keyboard.dismiss();
+    sheetRef.current?.show();
+  }, []);
 
   return (
     <ActionSheet
