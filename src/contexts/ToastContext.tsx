@@ -1,17 +1,13 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 
 import { getErrorKey, isRetryable } from '../api/errors';
 import { Toast, type ToastContent } from '../components/common/Toast';
+import { ToastOverlay } from '../components/common/ToastOverlay';
 import { i18n } from '../locales';
-import { sizes, spacing } from '../theme';
 
 const DURATION_MS = 5_000;
 const DURATION_WITH_ACTION_MS = 10_000;
-// Clears the tab bar and a footer with one button.
-const BOTTOM_OFFSET = sizes.primaryButton + spacing.xxxl + spacing.sm;
 
 interface Toasts {
   /** Replaces the toast on display. */
@@ -27,7 +23,6 @@ const ToastContext = createContext<Toasts | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<ToastContent | null>(null);
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!content) return;
@@ -61,12 +56,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={toasts}>
       {children}
       {content && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
+        <ToastOverlay>
           <Toast {...content} onDismiss={toasts.hideToast} />
-        </KeyboardStickyView>
+        </ToastOverlay>
       )}
     </ToastContext>
   );
@@ -78,7 +70,3 @@ export function useToast(): Toasts {
   if (!toasts) throw new Error('useToast requires a ToastProvider');
   return toasts;
 }
-
-const styles = StyleSheet.create({
-  position: { position: 'absolute', left: spacing.page, right: spacing.page },
-});

@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
@@ -33,7 +34,8 @@ import type { RootStackParamList } from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const FORM_SHEET: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
+  // An iOS formSheet resizes a scroll view over the header and footer. A modal looks the same.
+  presentation: Platform.OS === 'ios' ? 'modal' : 'formSheet',
   sheetAllowedDetents: [0.94],
   sheetCornerRadius: radius.sheet,
 };
@@ -41,7 +43,9 @@ const FORM_SHEET: NativeStackNavigationOptions = {
 function useStage() {
   const { chosenLanguage } = useLanguage();
   const { session, isSuspended } = useSession();
-  if (!session) return chosenLanguage ? 'signedOut' : 'firstLaunch';
+  // On iOS a session outlives a reinstall, and the language does not.
+  if (!chosenLanguage) return 'firstLaunch';
+  if (!session) return 'signedOut';
   if (isSuspended) return 'suspended';
   return session.hasProfile ? 'ready' : 'setup';
 }

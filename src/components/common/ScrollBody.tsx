@@ -37,6 +37,8 @@ export function ScrollBody({ footerHeight, onRefresh, children }: ScrollBodyProp
       ref={scrollRef}
       bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      // Without it, scrolling up in an Android form sheet drags the sheet away.
+      nestedScrollEnabled
       refreshControl={refreshControl}
       style={styles.scrollView}
       contentContainerStyle={styles.container}
