@@ -16,9 +16,9 @@ import (
 var forKeyUpdate = clause.Locking{Strength: clause.LockingStrengthUpdate}
 
 // deletionStatements and deleteDiary cover every table that refers to a worker; foreign keys
-// cascade to aadhaar_challenges and deliveries. docs/privacy.md lists the result.
+// cascade to device_tokens, aadhaar_challenges and deliveries. Deleting device_tokens before
+// sessions would deadlock with a sign-out. docs/privacy.md lists the result.
 var deletionStatements = []string{
-	"DELETE FROM device_tokens WHERE user_id = @worker",
 	"DELETE FROM sessions WHERE user_id = @worker",
 	"DELETE FROM sign_in_codes WHERE phone_hash = (SELECT phone_hash FROM users WHERE id = @worker)",
 	"DELETE FROM notifications WHERE user_id = @worker",
