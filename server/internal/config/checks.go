@@ -37,6 +37,12 @@ func isOrigin(rawURL string) bool {
 	return err == nil && isHTTPURL(rawURL) && rawURL == parsed.Scheme+"://"+parsed.Host
 }
 
+const insecureURLCause = "must be an https URL, or an http URL on the loopback interface"
+
+func isSecureURL(rawURL string) bool {
+	return hasScheme(rawURL, "https") || isLoopbackURL(rawURL)
+}
+
 func isLoopbackURL(rawURL string) bool {
 	parsed, err := url.Parse(rawURL)
 	return err == nil && isHTTPURL(rawURL) &&

@@ -59,7 +59,8 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 	for _, variable := range []string{
 		"DATABASE_URL=localhost:5432", "DATABASE_MAX_CONNECTIONS=many", "DATABASE_MAX_CONNECTIONS=0",
 		"REDIS_URL=localhost:6379", "HTTP_ADDR=8080", "METRICS_ADDR=:99999", "LOG_LEVEL=loud",
-		"PUBLIC_BASE_URL=rozkaam.example", "PUBLIC_BASE_URL=https://rozkaam.example/app",
+		"PUBLIC_BASE_URL=rozkaam.example", "PUBLIC_BASE_URL=http://rozkaam.example",
+		"PUBLIC_BASE_URL=https://rozkaam.example/app",
 		"TRUSTED_PROXIES=10.0.0.0/8,proxy", "SESSION_SECRET=short",
 		"PHONE_HASH_SECRET=" + strings.Repeat("s", 32), "SMS_DAILY_LIMIT=0", "REFERRAL_REWARD_RUPEES=-1",
 		"SUPPORT_PHONE=call us", "SUPPORT_EMAIL=support", "ANDROID_CERT_FINGERPRINTS=AB:CD",

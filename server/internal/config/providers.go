@@ -19,6 +19,7 @@ type Production struct {
 func (production Production) validate() error {
 	return errors.Join(
 		production.Server.validate(),
+		check(isSecureURL(production.Server.PublicBaseURL), "PUBLIC_BASE_URL "+insecureURLCause),
 		production.Kannel.validate(),
 		production.Aadhaar.validate(),
 		production.Gorush.validate(),
@@ -54,8 +55,7 @@ type Aadhaar struct {
 
 func (aadhaar Aadhaar) validate() error {
 	return errors.Join(
-		check(aadhaar.URL == "" || hasScheme(aadhaar.URL, "https") || isLoopbackURL(aadhaar.URL),
-			"AADHAAR_PROVIDER_URL must be an https URL, or an http URL on the loopback interface"),
+		check(aadhaar.URL == "" || isSecureURL(aadhaar.URL), "AADHAAR_PROVIDER_URL "+insecureURLCause),
 		check((aadhaar.URL == "") == (aadhaar.Token == ""),
 			"AADHAAR_PROVIDER_URL and AADHAAR_PROVIDER_TOKEN must be set together"),
 	)
