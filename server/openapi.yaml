@@ -7,6 +7,13 @@ info:
 
     A request body is at most 16 KiB. A list is `{items, nextCursor}`. Another user's record is
     `not_found`. `GET /live` is a WebSocket that carries LiveAuthentication and LiveUpdate.
+
+    Each operation's description names its own errors. These apply in general:
+
+    - Any operation: invalid_request, body_too_large, service_unavailable and internal.
+    - With an ID in the path: not_found.
+    - With a worker session: session_expired, account_suspended and profile_required.
+    - With an API key: invalid_api_key and forbidden.
 security:
   - workerSession: []
 paths:
@@ -28,6 +35,8 @@ paths:
       operationId: getReadiness
       tags: [service]
       summary: Report that the database is reachable
+      description: >-
+        Returns service_unavailable when it is not.
       security: []
       responses:
         '200':
@@ -224,8 +233,9 @@ paths:
       tags: [account]
       summary: Complete the Aadhaar verification
       description: >-
-        Errors are invalid_code, aadhaar_code_expired, aadhaar_name_mismatch, aadhaar_unavailable
-        and, after 3 failed attempts in an hour, rate_limited.
+        Repeating it after a success returns the profile. Errors are invalid_code,
+        aadhaar_code_expired, aadhaar_name_mismatch, aadhaar_unavailable and rate_limited (after 3
+        failed attempts in an hour, or from the provider).
       requestBody:
         required: true
         content:
@@ -283,6 +293,8 @@ paths:
       operationId: listNearbyJobs
       tags: [jobs]
       summary: List open jobs by distance, then ID
+      description: >-
+        Before the first profile save, it returns profile_required unless lat and lng are given.
       parameters:
         - $ref: '#/components/parameters/Lat'
         - $ref: '#/components/parameters/Lng'
@@ -321,6 +333,9 @@ paths:
       operationId: getJob
       tags: [jobs]
       summary: Get a job
+      description: >-
+        Returns not_found for a removed job, a suspended employer, and a blocked employer unless the
+        worker has applied or accepted.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -336,8 +351,9 @@ paths:
       tags: [jobs]
       summary: Apply to a job
       description: >-
-        Idempotent. An existing application is returned whatever its status. Otherwise a job that
-        is not open returns job_closed.
+        Idempotent. An existing application is returned whatever its status. Otherwise errors are
+        job_closed (the job is not open, or its employer is suspended) and not_found (also for a
+        blocked employer).
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -417,7 +433,7 @@ paths:
       summary: Accept or decline an invitation
       description: >-
         Repeating a reply succeeds. Errors are invitation_answered (the opposite reply) and
-        invitation_expired.
+        invitation_expired (also while the employer is suspended).
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -452,8 +468,9 @@ paths:
       tags: [safety]
       summary: Report a job or an employer
       description: >-
-        Returns the existing report when the worker has an open one for the target, or has used
-        this Idempotency-Key. Returns rate_limited after 20 reports in a day.
+        Returns the existing report when the worker has an open one for the target, or has used this
+        Idempotency-Key. Errors are not_found (the target) and, after 20 reports in 24 hours,
+        rate_limited.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -522,6 +539,8 @@ paths:
       operationId: markNotificationsRead
       tags: [notifications]
       summary: Mark a notification and all older ones as read
+      description: >-
+        Returns not_found for an unknown newestId.
       requestBody:
         required: true
         content:
@@ -657,7 +676,7 @@ paths:
       tags: [partner]
       summary: Register an employer, or update the one with this phone number
       description: >-
-        Returns other_app when the number belongs to another app.
+        Errors are other_app (the number belongs to another app) and account_suspended.
       security: [{ partnerKey: [] }]
       requestBody:
         required: true
@@ -677,7 +696,7 @@ paths:
       tags: [partner]
       summary: Reserve a phone number for the professional app
       description: >-
-        Returns other_app when the number belongs to another app.
+        Errors are other_app (the number belongs to another app) and account_suspended.
       security: [{ partnerKey: [] }]
       requestBody:
         required: true
@@ -696,6 +715,8 @@ paths:
       operationId: listPartnerJobs
       tags: [partner]
       summary: List an employer's jobs, newest first
+      description: >-
+        Returns not_found for an unknown employerId.
       security: [{ partnerKey: [] }]
       parameters:
         - { name: employerId, in: query, required: true, schema: { type: string, format: uuid } }
@@ -714,8 +735,8 @@ paths:
       summary: Post a job
       description: >-
         A retry returns the first job. A retry is a request with the same Idempotency-Key or,
-        without that header, the same content as a job that is still open. A reused key with other
-        content returns idempotency_conflict.
+        without that header, the same content as a job that is still open. Errors are
+        idempotency_conflict (a used key with other content) and account_suspended.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -736,6 +757,9 @@ paths:
       operationId: updateJob
       tags: [partner]
       summary: Edit, fill or close a job
+      description: >-
+        Errors are job_closed (an edit of a closed or removed job), invalid_transition and
+        account_suspended.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -756,6 +780,8 @@ paths:
       operationId: listCandidates
       tags: [partner]
       summary: List opaque IDs of workers who can be invited, in ID order
+      description: >-
+        Errors are job_closed and account_suspended.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -774,7 +800,8 @@ paths:
       tags: [partner]
       summary: Invite a worker
       description: >-
-        Idempotent. Errors are job_closed, worker_unavailable and site_details_required.
+        Idempotent. Errors are job_closed, worker_unavailable, site_details_required and
+        account_suspended.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -795,6 +822,8 @@ paths:
       operationId: listJobWorkers
       tags: [partner]
       summary: List the workers of a job with what the employer may see of each
+      description: >-
+        Returns account_suspended while the employer is suspended.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -813,7 +842,8 @@ paths:
       tags: [partner]
       summary: Shortlist, hire or reject an applicant
       description: >-
-        Errors are invalid_transition, worker_unavailable and, for a hire, site_details_required.
+        Repeating a decision succeeds. Errors are invalid_transition, worker_unavailable,
+        account_suspended and, for a hire, site_details_required.
       security: [{ partnerKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -871,6 +901,8 @@ paths:
       operationId: moderateJob
       tags: [moderation]
       summary: Close or remove a job
+      description: >-
+        Returns invalid_transition for closing a removed job.
       security: [{ moderatorKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -891,6 +923,9 @@ paths:
       operationId: moderateUser
       tags: [moderation]
       summary: Suspend or reinstate a user
+      description: >-
+        Suspending an employer notifies the hired workers of ongoing jobs, and so does reinstating.
+        A deleted user is not_found.
       security: [{ moderatorKey: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1173,8 +1208,9 @@ components:
         - type: object
           required: [bonusGranted, referralApplied]
           properties:
-            bonusGranted: { type: boolean, description: This save granted the joining bonus. }
-            referralApplied: { type: boolean, description: This save created a referral. }
+            bonusGranted: { type: boolean, description: The account has the joining bonus. }
+            referralApplied:
+              { type: boolean, description: The owner of referralCode referred this account. }
     Settings:
       type: object
       required: [language, invitationsPaused, jobAlertsEnabled]
@@ -1469,7 +1505,7 @@ components:
         id: { type: string, format: uuid }
         title: { type: string }
         trade: { $ref: '#/components/schemas/Trade' }
-        dailyWage: { type: integer }
+        dailyWage: { type: integer, description: The agreed wage when the worker has one. }
         employerName: { type: string }
     Notification:
       type: object
