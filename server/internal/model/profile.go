@@ -65,7 +65,8 @@ func (p ProfileInput) Clean() (ProfileInput, error) {
 	return p, err
 }
 
-// SavedProfile is the result of a profile save.
+// SavedProfile is the result of a profile save. BonusGranted and ReferralApplied describe the
+// account and not one save, so a retry after a lost response has the same result.
 type SavedProfile struct {
 	Profile
 	BonusGranted    bool

@@ -21,20 +21,27 @@ func (s *Store) SaveProfile(
 	ctx context.Context, workerID uuid.UUID, input model.ProfileInput, referralRewardRupees int,
 ) (model.SavedProfile, error) {
 	var saved model.SavedProfile
-	err := s.transact(ctx, func(tx *gorm.DB) (err error) {
+	err := s.transact(ctx, func(tx *gorm.DB) error {
 		if err := lockWorker(tx, workerID, forUpdate); err != nil {
 			return err
 		}
 		if err := writeProfile(tx, workerID, input); err != nil {
 			return err
 		}
-		if saved.BonusGranted, err = grantJoiningBonus(tx, workerID); err != nil {
+		isFirstSave, err := grantJoiningBonus(tx, workerID)
+		if err != nil {
 			return err
 		}
-		if saved.BonusGranted {
-			if saved.ReferralApplied, err = applyReferral(tx, workerID, input.ReferralCode, referralRewardRupees); err != nil {
+		if isFirstSave {
+			if err := applyReferral(tx, workerID, input.ReferralCode, referralRewardRupees); err != nil {
 				return err
 			}
+		}
+		if saved.BonusGranted, err = hasJoiningBonus(tx, workerID); err != nil {
+			return err
+		}
+		if saved.ReferralApplied, err = isReferredByCode(tx, workerID, input.ReferralCode); err != nil {
+			return err
 		}
 		saved.Profile, err = getProfile(tx, workerID)
 		return err

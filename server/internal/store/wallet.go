@@ -41,6 +41,12 @@ func grantJoiningBonus(tx *gorm.DB, workerID uuid.UUID) (granted bool, err error
 	return true, creditWallet(tx, workerID, model.WalletTransactionJoiningBonus, model.JoiningBonusRupees)
 }
 
+func hasJoiningBonus(tx *gorm.DB, workerID uuid.UUID) (hasBonus bool, err error) {
+	err = tx.Raw("SELECT EXISTS (SELECT FROM wallet_transactions WHERE worker_id = ? AND type = 'joining_bonus')",
+		workerID).Scan(&hasBonus).Error
+	return hasBonus, err
+}
+
 func creditWallet(tx *gorm.DB, workerID uuid.UUID, cause model.WalletTransactionType, rupees int) error {
 	return tx.Create(&model.WalletTransaction{ID: model.NewID(), WorkerID: workerID, Type: cause, Amount: rupees}).Error
 }
