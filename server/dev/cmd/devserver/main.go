@@ -67,7 +67,7 @@ func runServer(ctx context.Context) error {
 	application.Handler = addDevRoutes(application.Handler, devRoutes{"/dev/sms": sms, "/dev/aadhaar": aadhaar, "/dev/push": push})
 	listeners, err := application.Listen(ctx)
 	if err != nil {
-		return fmt.Errorf("%w\nStop the other program on this port, or set HTTP_ADDR", err)
+		return fmt.Errorf("%w\nStop the other program on this port, or set HTTP_ADDR and EXPO_PUBLIC_API_URL", err)
 	}
 	printInstructions(settings.PublicBaseURL)
 	return application.Serve(ctx, listeners)
