@@ -61,6 +61,10 @@ func (f hiringFixture) newJobInput(overrides apitest.Object) apitest.Object {
 	return input
 }
 
+func (f hiringFixture) getEmployerPhone() string {
+	return apitest.QueryValue[string](f.Server, "SELECT phone FROM users WHERE id = $1", f.job.EmployerID)
+}
+
 func (f hiringFixture) getJobPath() string { return "/partner/jobs/" + f.job.ID.String() }
 
 func (f hiringFixture) sendJobStatus(status string) apitest.Response {

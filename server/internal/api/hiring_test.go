@@ -122,3 +122,14 @@ func TestApplicantWhoPausedInvitationsCanBeHired(t *testing.T) {
 
 	f.sendDecision(f.createApplication(), "hired").RequireStatus(http.StatusOK)
 }
+
+func TestHireNotificationKeepsTheAgreedWageAfterTheJobIsEdited(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.hireWorker()
+
+	f.partner.Patch(f.getJobPath(), apitest.Object{"dailyWage": 500}).RequireStatus(http.StatusOK)
+
+	notification := apitest.Decode[contract.NotificationList](f.worker.Get("/notifications")).Items[0]
+	assert.Equal(t, f.job.DailyWage, notification.Job.DailyWage)
+}

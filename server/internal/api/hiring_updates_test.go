@@ -9,6 +9,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"rozkaam/server/internal/apitest"
 	"rozkaam/server/internal/model"
 	"rozkaam/server/internal/store"
 )
@@ -89,4 +90,13 @@ func TestSuspendingAnEmployerPublishesAnUpdateToItsInvitees(t *testing.T) {
 	f.createInvitation()
 
 	f.requireUpdate(model.LiveInvitations, func() { f.suspendUser(f.job.EmployerID) })
+}
+
+func TestRevokingAnEmployersBadgePublishesAnUpdateToItsInvitees(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.createInvitation()
+	input := apitest.Object{"phone": f.getEmployerPhone(), "name": "Test Builders", "verified": false}
+
+	f.requireUpdate(model.LiveInvitations, func() { f.partner.Post("/partner/employers", input).RequireStatus(http.StatusOK) })
 }

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"rozkaam/server/internal/apitest"
 	"rozkaam/server/internal/model"
@@ -114,4 +115,17 @@ func TestClosingAnEndedJobIsNotACancellation(t *testing.T) {
 	f.sendJobStatus("closed").RequireStatus(http.StatusOK)
 
 	assert.Zero(t, f.countNotifications(model.NotificationJobCancelled))
+}
+
+func TestFillingAJobHiresAnApplicantWhoAcceptedItsInvitation(t *testing.T) {
+	t.Parallel()
+	f := newHiringFixture(t)
+	f.createApplication()
+	f.acceptInvitation()
+
+	f.partner.Patch(f.getJobPath(), apitest.Object{"status": "filled", "dailyWage": 500}).RequireStatus(http.StatusOK)
+
+	application := f.listApplications()[0]
+	require.EqualValues(t, "hired", application.Status)
+	assert.Equal(t, f.job.DailyWage, application.Engagement.AgreedWage)
 }

@@ -6,14 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"rozkaam/server/internal/model"
 )
-
-// forKeyUpdate is the lock that clearing the unique phone column needs. Taking it first avoids an
-// upgrade, which could deadlock with a foreign-key check.
-var forKeyUpdate = clause.Locking{Strength: clause.LockingStrengthUpdate}
 
 // deletionStatements and deleteDiary cover every table that refers to a worker; foreign keys
 // cascade to device_tokens, aadhaar_challenges and deliveries. Deleting device_tokens before

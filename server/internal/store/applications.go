@@ -15,9 +15,9 @@ func (s *Store) ApplyToJob(ctx context.Context, workerID, jobID uuid.UUID) (mode
 	var listing model.ApplicationListing
 	err := s.transact(ctx, func(tx *gorm.DB) error {
 		// The lock makes a concurrent close either precede this transaction or see its application.
-		var job model.Job
-		if err := tx.Clauses(forShare).Take(&job, "id = ?", jobID).Error; err != nil {
-			return translateNotFound(err)
+		job, err := getStoredJob(tx.Clauses(forShare), jobID)
+		if err != nil {
+			return err
 		}
 		if err := lockWorker(tx, workerID, forShare); err != nil {
 			return err

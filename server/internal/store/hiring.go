@@ -24,7 +24,7 @@ func (s *Store) DecideApplication(
 		if err := tx.Take(&application, "id = ?", applicationID).Error; err != nil {
 			return translateNotFound(err)
 		}
-		job, err := getPartnerJob(tx, application.JobID, forShare)
+		job, err := lockPartnerJob(tx, application.JobID, forShare)
 		if err != nil {
 			return err
 		}
@@ -65,25 +65,4 @@ func saveDecision(tx *gorm.DB, application *model.Application, job model.Job) er
 		return err
 	}
 	return publishUpdate(tx, application.WorkerID, model.LiveApplications, model.LiveJobs)
-}
-
-// engageWorker opens the diary entry for a hire or an acceptance, and returns the agreed wage. A
-// worker who is both hired and has accepted keeps the wage of the earlier event.
-func engageWorker(tx *gorm.DB, workerID uuid.UUID, job model.Job) (agreedWage int, err error) {
-	if !job.HasSiteDetails() {
-		return 0, model.ErrSiteDetailsRequired
-	}
-	err = tx.Raw(`
-		SELECT COALESCE(
-			(SELECT agreed_wage FROM applications WHERE job_id = @job AND worker_id = @worker),
-			(SELECT agreed_wage FROM invitations WHERE job_id = @job AND worker_id = @worker),
-			@wage)`,
-		map[string]any{"job": job.ID, "worker": workerID, "wage": job.DailyWage}).Scan(&agreedWage).Error
-	if err != nil {
-		return 0, err
-	}
-	if err := openDiaryEntry(tx, workerID, job, agreedWage); err != nil {
-		return 0, err
-	}
-	return agreedWage, publishUpdate(tx, workerID, model.LiveDiary)
 }

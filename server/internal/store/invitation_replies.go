@@ -40,7 +40,7 @@ func lockInvitation(tx *gorm.DB, workerID, invitationID uuid.UUID) (invitation m
 	if err := tx.Take(&invitation, "id = ? AND worker_id = ?", invitationID, workerID).Error; err != nil {
 		return invitation, job, translateNotFound(err)
 	}
-	if job, err = getStoredJob(tx, invitation.JobID, forShare); err != nil {
+	if job, err = lockJob(tx, invitation.JobID, forShare); err != nil {
 		return invitation, job, err
 	}
 	if err := lockWorker(tx, workerID, forShare); err != nil {

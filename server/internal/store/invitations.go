@@ -16,7 +16,7 @@ func (s *Store) InviteWorker(ctx context.Context, jobID, workerID uuid.UUID) (mo
 	var invitation model.Invitation
 	var job model.Job
 	err := s.transact(ctx, func(tx *gorm.DB) (err error) {
-		if job, err = getPartnerJob(tx, jobID, forShare); err != nil {
+		if job, err = lockPartnerJob(tx, jobID, forShare); err != nil {
 			return err
 		}
 		if invitation, err = findJobInvitation(tx, jobID, workerID); !isNotFound(err) {

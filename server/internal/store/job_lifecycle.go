@@ -1,8 +1,5 @@
 package store
 
-// Transactions lock in one order: the job, then the users, then rows that belong to those users.
-// A transaction that holds a user exclusively, such as account deletion, never locks a job.
-
 import (
 	"context"
 	"reflect"
@@ -52,30 +49,22 @@ func saveJobChange(tx *gorm.DB, job, updated model.Job) error {
 	if err != nil {
 		return err
 	}
+	if updated.Status == model.JobStatusFilled {
+		if err := hireAcceptedApplicants(tx, job.ID); err != nil {
+			return err
+		}
+	}
 	if updated.Status != model.JobStatusOpen {
 		if err := endRecruitment(tx, jobIDs); err != nil {
 			return err
 		}
 	}
 	if updated.Cancelled && !job.Cancelled {
-		if err := notifyCancellation(tx, job.ID); err != nil {
+		if err := notifyCancellation(tx, job); err != nil {
 			return err
 		}
 	}
 	return publishJobChange(tx, workerIDs)
-}
-
-// lockJobWorkers returns the applicants and invitees of jobIDs, and holds off their deletion.
-func lockJobWorkers(tx *gorm.DB, jobIDs []uuid.UUID) ([]uuid.UUID, error) {
-	var workerIDs []uuid.UUID
-	err := tx.Raw(`
-		SELECT id FROM users
-		WHERE status <> 'deleted' AND id IN (
-			SELECT worker_id FROM applications WHERE job_id = ANY(@jobs)
-			UNION SELECT worker_id FROM invitations WHERE job_id = ANY(@jobs))
-		FOR SHARE`,
-		map[string]any{"jobs": sqlArray[uuid.UUID](jobIDs)}).Scan(&workerIDs).Error
-	return workerIDs, err
 }
 
 // endRecruitment settles every application and invitation that still awaits an answer. That
@@ -90,30 +79,6 @@ func endRecruitment(tx *gorm.DB, jobIDs []uuid.UUID) error {
 	return tx.Model(&model.Invitation{}).
 		Where("job_id IN ? AND status = 'pending'", jobIDs).
 		Update("status", model.InvitationStatusExpired).Error
-}
-
-// notifyCancellation notifies each worker who is hired or has accepted, once.
-func notifyCancellation(tx *gorm.DB, jobID uuid.UUID) error {
-	var workerIDs []uuid.UUID
-	err := tx.Raw(`
-		SELECT id FROM users
-		WHERE status <> 'deleted' AND id IN (
-			SELECT worker_id FROM applications WHERE job_id = ? AND status = 'hired'
-			UNION SELECT worker_id FROM invitations WHERE job_id = ? AND status = 'accepted')`,
-		jobID, jobID).Scan(&workerIDs).Error
-	if err != nil {
-		return err
-	}
-	for _, workerID := range workerIDs {
-		if err := recordJobNotification(tx, workerID, model.NotificationJobCancelled, jobID); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func recordJobNotification(tx *gorm.DB, workerID uuid.UUID, kind model.NotificationType, jobID uuid.UUID) error {
-	return recordNotification(tx, model.Notification{UserID: workerID, Type: kind, JobID: &jobID, CreatedAt: tx.NowFunc()})
 }
 
 // publishJobChange publishes every resource that embeds a job.

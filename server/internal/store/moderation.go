@@ -26,7 +26,7 @@ func (s *Store) ModerateReport(
 ) (model.ReportListing, error) {
 	var report model.ReportListing
 	action := moderationAction{APIKeyID: keyID, TargetType: model.TargetTypeReport, TargetID: reportID, Status: string(status)}
-	err := s.moderate(ctx, action, func(tx *gorm.DB) (err error) {
+	err := s.runModeration(ctx, action, func(tx *gorm.DB) (err error) {
 		err = tx.Exec("SELECT FROM users WHERE id = (SELECT reporter_id FROM reports WHERE id = ?) FOR SHARE", reportID).Error
 		if err != nil {
 			return err
@@ -50,8 +50,8 @@ func (s *Store) ModerateReport(
 func (s *Store) ModerateJob(ctx context.Context, keyID, jobID uuid.UUID, status model.JobStatus) (model.Job, error) {
 	var updated model.Job
 	action := moderationAction{APIKeyID: keyID, TargetType: model.TargetTypeJob, TargetID: jobID, Status: string(status)}
-	err := s.moderate(ctx, action, func(tx *gorm.DB) error {
-		job, err := getStoredJob(tx, jobID, forUpdate)
+	err := s.runModeration(ctx, action, func(tx *gorm.DB) error {
+		job, err := lockJob(tx, jobID, forUpdate)
 		if err != nil {
 			return err
 		}
@@ -63,32 +63,25 @@ func (s *Store) ModerateJob(ctx context.Context, keyID, jobID uuid.UUID, status 
 	return updated, err
 }
 
-// ModerateUser suspends or reinstates a user of any app. The phone record keeps a suspension in
-// force after the account is deleted.
+// ModerateUser suspends or reinstates a user of any app. Repeating a status changes nothing.
 func (s *Store) ModerateUser(ctx context.Context, keyID, userID uuid.UUID, status model.UserStatus) (model.User, error) {
 	var user model.User
 	action := moderationAction{APIKeyID: keyID, TargetType: model.TargetTypeUser, TargetID: userID, Status: string(status)}
-	err := s.moderate(ctx, action, func(tx *gorm.DB) error {
-		err := tx.Raw("UPDATE users SET status = ? WHERE id = ? AND status <> 'deleted' RETURNING *", status, userID).
-			Take(&user).Error
-		if err != nil {
+	err := s.runModeration(ctx, action, func(tx *gorm.DB) error {
+		if err := tx.Clauses(forUpdate).Take(&user, "id = ? AND status <> 'deleted'", userID).Error; err != nil {
 			return translateNotFound(err)
 		}
-		err = tx.Exec("UPDATE phone_records SET suspended = ? WHERE phone_hash = (SELECT phone_hash FROM users WHERE id = ?)",
-			status == model.UserStatusSuspended, userID).Error
-		if err != nil {
-			return err
+		if user.Status == status {
+			return nil
 		}
-		if user.AppKind == model.AppKindEmployer {
-			return publishEmployerChange(tx, userID)
-		}
-		return publishUpdate(tx, userID, model.LiveSession)
+		user.Status = status
+		return saveUserStatus(tx, user)
 	})
 	return user, err
 }
 
-// moderate runs steps and records action in the same transaction.
-func (s *Store) moderate(ctx context.Context, action moderationAction, steps func(tx *gorm.DB) error) error {
+// runModeration runs steps and records action in the same transaction.
+func (s *Store) runModeration(ctx context.Context, action moderationAction, steps func(tx *gorm.DB) error) error {
 	return s.transact(ctx, func(tx *gorm.DB) error {
 		if err := steps(tx); err != nil {
 			return err
@@ -106,18 +99,4 @@ func notifyReportOutcome(tx *gorm.DB, reporterID, reportID uuid.UUID) error {
 		return err
 	}
 	return publishUpdate(tx, reporterID, model.LiveReports)
-}
-
-// publishEmployerChange publishes to the applicants and invitees of the employer's current jobs.
-func publishEmployerChange(tx *gorm.DB, employerID uuid.UUID) error {
-	var workerIDs []uuid.UUID
-	err := tx.Raw(`
-		WITH current_jobs AS (SELECT id AS job_id FROM jobs WHERE employer_id = ? AND last_date >= ?)
-		SELECT worker_id FROM applications JOIN current_jobs USING (job_id)
-		UNION SELECT worker_id FROM invitations JOIN current_jobs USING (job_id)`,
-		employerID, model.IndiaDate(tx.NowFunc())).Scan(&workerIDs).Error
-	if err != nil {
-		return err
-	}
-	return publishJobChange(tx, workerIDs)
 }

@@ -17,13 +17,19 @@ const visibleNotificationSQL = `(jobs.id IS NULL
 	OR (` + visibleJobSQL + ` AND NOT (notifications.type IN ('job_alert', 'invitation') AND EXISTS (
 		SELECT FROM blocks WHERE worker_id = notifications.user_id AND employer_id = jobs.employer_id))))`
 
+// notificationWageSQL is the agreed wage of an engaged worker, and otherwise the job's wage.
+const notificationWageSQL = `COALESCE(
+	(SELECT agreed_wage FROM applications WHERE job_id = jobs.id AND worker_id = notifications.user_id),
+	(SELECT agreed_wage FROM invitations WHERE job_id = jobs.id AND worker_id = notifications.user_id),
+	jobs.daily_wage)`
+
 // ListNotifications returns a page of the user's notifications, newest first.
 func (s *Store) ListNotifications(
 	ctx context.Context, userID uuid.UUID, request model.PageRequest,
 ) (model.Page[model.NotificationListing], error) {
 	query := selectVisibleNotifications(s.db.WithContext(ctx), userID).
 		Select(`notifications.*, jobs.title AS job_title, jobs.trade AS job_trade,
-			jobs.daily_wage AS job_daily_wage, employers.name AS employer_name, reports.status AS report_status`).
+			` + notificationWageSQL + ` AS job_daily_wage, employers.name AS employer_name, reports.status AS report_status`).
 		Joins("LEFT JOIN employers ON employers.id = jobs.employer_id").
 		Joins("LEFT JOIN reports ON reports.id = notifications.report_id")
 	order := keyset{timeColumn: "notifications.created_at", idColumn: "notifications.id"}
@@ -87,4 +93,8 @@ func recordNotification(tx *gorm.DB, notification model.Notification) error {
 		return err
 	}
 	return publishUpdate(tx, notification.UserID, model.LiveNotifications)
+}
+
+func recordJobNotification(tx *gorm.DB, workerID uuid.UUID, kind model.NotificationType, jobID uuid.UUID) error {
+	return recordNotification(tx, model.Notification{UserID: workerID, Type: kind, JobID: &jobID, CreatedAt: tx.NowFunc()})
 }

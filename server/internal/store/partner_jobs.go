@@ -31,7 +31,7 @@ func (s *Store) ListEmployerJobs(
 func (s *Store) UpdateJob(ctx context.Context, jobID uuid.UUID, update model.JobUpdate) (model.Job, error) {
 	var updated model.Job
 	err := s.transact(ctx, func(tx *gorm.DB) error {
-		job, err := getPartnerJob(tx, jobID, forUpdate)
+		job, err := lockPartnerJob(tx, jobID, forUpdate)
 		if err != nil {
 			return err
 		}
@@ -44,18 +44,27 @@ func (s *Store) UpdateJob(ctx context.Context, jobID uuid.UUID, update model.Job
 	return updated, err
 }
 
-// getPartnerJob returns a job for an action of its employer, who must not be suspended.
-func getPartnerJob(tx *gorm.DB, jobID uuid.UUID, locks ...clause.Expression) (model.Job, error) {
-	job, err := getStoredJob(tx, jobID, locks...)
+// getPartnerJob returns a job for a request of its employer, who must not be suspended.
+func getPartnerJob(tx *gorm.DB, jobID uuid.UUID) (model.Job, error) {
+	job, err := getStoredJob(tx, jobID)
 	if err != nil {
 		return model.Job{}, err
 	}
 	return job, checkEmployerActive(tx, job.EmployerID)
 }
 
-// getStoredJob returns a job of any status, or model.ErrNotFound. It takes the lock, if one is given.
-func getStoredJob(tx *gorm.DB, jobID uuid.UUID, locks ...clause.Expression) (model.Job, error) {
+// lockPartnerJob is getPartnerJob with the locks of lockJob.
+func lockPartnerJob(tx *gorm.DB, jobID uuid.UUID, lock clause.Locking) (model.Job, error) {
+	job, err := lockJob(tx, jobID, lock)
+	if err != nil {
+		return model.Job{}, err
+	}
+	return job, checkEmployerActive(tx, job.EmployerID)
+}
+
+// getStoredJob returns a job of any status, or model.ErrNotFound.
+func getStoredJob(tx *gorm.DB, jobID uuid.UUID) (model.Job, error) {
 	var job model.Job
-	err := tx.Clauses(locks...).Take(&job, "id = ?", jobID).Error
+	err := tx.Take(&job, "id = ?", jobID).Error
 	return job, translateNotFound(err)
 }

@@ -45,7 +45,7 @@ func (s *Store) consumeRateLimits(tx *gorm.DB, limits ...model.RateLimit) (RateL
 	}
 	// Every caller locks in the same order, which rules out a deadlock.
 	for _, bucket := range slices.Sorted(slices.Values(buckets)) {
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", bucket).Error; err != nil {
+		if err := lockAdvisoryKey(tx, bucket); err != nil {
 			return RateLimitReceipt{}, err
 		}
 	}

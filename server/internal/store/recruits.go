@@ -23,10 +23,10 @@ func (r recruit) acceptsInvitations() bool {
 	return r.isAvailable() && !r.InvitationsPaused
 }
 
-// lockRecruit holds off the worker's deletion, suspension and blocks, and then reads the state.
+// lockRecruit locks the worker against deletion, suspension and a block, and then reads the state.
 // The read is a second statement, so that it sees what committed while the first one waited.
 func lockRecruit(tx *gorm.DB, workerID, employerID uuid.UUID) (recruit, error) {
-	if err := tx.Exec("SELECT FROM users WHERE id = ? FOR SHARE", workerID).Error; err != nil {
+	if err := lockUserForShare(tx, workerID); err != nil {
 		return recruit{}, err
 	}
 	var worker recruit

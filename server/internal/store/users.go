@@ -11,12 +11,6 @@ import (
 	"rozkaam/server/internal/model"
 )
 
-// The row locks that steps pass to Clauses.
-var (
-	forShare  = clause.Locking{Strength: clause.LockingStrengthShare}
-	forUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
-)
-
 // phoneRecord outlives account deletion. It holds no user ID.
 type phoneRecord struct {
 	PhoneHash []byte
@@ -50,7 +44,7 @@ func (s *Store) registerUser(tx *gorm.DB, phone string, appKind model.AppKind) (
 	}
 
 	// The advisory lock covers the case in which there is no user row to lock yet.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", phone).Error; err != nil {
+	if err := lockAdvisoryKey(tx, phone); err != nil {
 		return model.User{}, err
 	}
 	var user model.User
@@ -67,12 +61,11 @@ func (s *Store) registerUser(tx *gorm.DB, phone string, appKind model.AppKind) (
 	return user, err
 }
 
-// lockWorker locks the user row with forShare or forUpdate, so that a write cannot commit after
-// the account's deletion. A deleted account is model.ErrSessionExpired.
-func lockWorker(tx *gorm.DB, userID uuid.UUID, lock clause.Locking) error {
-	err := tx.Clauses(lock).Select("id").Take(&model.User{}, "id = ? AND status <> 'deleted'", userID).Error
-	if isNotFound(err) {
-		return model.ErrSessionExpired
+// registerActiveUser is registerUser that returns model.ErrAccountSuspended for a suspended user.
+func (s *Store) registerActiveUser(tx *gorm.DB, phone string, appKind model.AppKind) (model.User, error) {
+	user, err := s.registerUser(tx, phone, appKind)
+	if err == nil && user.Status == model.UserStatusSuspended {
+		return model.User{}, model.ErrAccountSuspended
 	}
-	return err
+	return user, err
 }
