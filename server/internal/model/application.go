@@ -24,6 +24,19 @@ func (s ApplicationStatus) IsUndecided() bool {
 	return s == ApplicationStatusApplied || s == ApplicationStatusShortlisted
 }
 
+// CanChangeTo reports whether an employer's decision can change the status s to next. A hire, a
+// rejection, a withdrawal and the closing of the job are final.
+func (s ApplicationStatus) CanChangeTo(next ApplicationStatus) bool {
+	switch next {
+	case ApplicationStatusShortlisted:
+		return s == ApplicationStatusApplied
+	case ApplicationStatusHired, ApplicationStatusRejected:
+		return s.IsUndecided()
+	default:
+		return false
+	}
+}
+
 // Resolve returns job_closed for an undecided status when the job is not open, and s otherwise.
 // The stored status of an application to a job that has just ended lags until the scheduler runs.
 func (s ApplicationStatus) Resolve(jobStatus JobStatus) ApplicationStatus {

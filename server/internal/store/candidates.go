@@ -13,8 +13,9 @@ type workerCursor struct {
 	WorkerID uuid.UUID `json:"w"`
 }
 
-// ListCandidates returns, in ID order, the workers of an open job's trade who live within
-// model.CandidateRadiusKm of it and accept its employer's invitations.
+// ListCandidates returns, in ID order, the workers of an open job's trade who accept its employer's
+// invitations, and whose home, rounded to model.CandidateGridDegrees, is within
+// model.CandidateRadiusKm of it.
 func (s *Store) ListCandidates(
 	ctx context.Context, jobID uuid.UUID, request model.PageRequest,
 ) (model.Page[uuid.UUID], error) {
@@ -33,20 +34,22 @@ func (s *Store) ListCandidates(
 
 	const radiusKm = model.CandidateRadiusKm
 	latPerKm, lngPerKm := model.Position{Lat: job.Lat, Lng: job.Lng}.DegreesPerKm(radiusKm)
+	latExtent, lngExtent := latPerKm*radiusKm+model.CandidateGridDegrees, lngPerKm*radiusKm+model.CandidateGridDegrees
 	var workerIDs []uuid.UUID
 	err = db.Raw(`
-		SELECT user_id FROM worker_profiles
+		SELECT user_id FROM worker_profiles,
+			LATERAL (SELECT round(lat / @grid) * @grid AS lat, round(lng / @grid) * @grid AS lng) rounded
 		WHERE trade = @trade AND user_id > @after
-			AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
-			AND `+buildDistanceSQL("worker_profiles")+` <= @radius
+			AND worker_profiles.lat BETWEEN @south AND @north AND worker_profiles.lng BETWEEN @west AND @east
+			AND `+buildDistanceSQL("rounded")+` <= @radius
 			AND (SELECT status = 'active' AND NOT invitations_paused FROM users WHERE id = user_id)
 			AND NOT EXISTS (SELECT FROM blocks WHERE worker_id = user_id AND employer_id = @employer)
 		ORDER BY user_id LIMIT @limit`,
 		map[string]any{
 			"trade": job.Trade, "employer": job.EmployerID, "after": after.WorkerID, "limit": request.Limit + 1,
-			"lat": job.Lat, "lng": job.Lng, "radius": float64(radiusKm),
-			"south": job.Lat - latPerKm*radiusKm, "north": job.Lat + latPerKm*radiusKm,
-			"west": job.Lng - lngPerKm*radiusKm, "east": job.Lng + lngPerKm*radiusKm,
+			"lat": job.Lat, "lng": job.Lng, "radius": float64(radiusKm), "grid": model.CandidateGridDegrees,
+			"south": job.Lat - latExtent, "north": job.Lat + latExtent,
+			"west": job.Lng - lngExtent, "east": job.Lng + lngExtent,
 		}).Scan(&workerIDs).Error
 	if err != nil {
 		return model.Page[uuid.UUID]{}, err
