@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import type { Job } from '../../src/api/types';
 import { JobDetail } from '../../src/components/jobDetail/JobDetail';
 import { JobHeading } from '../../src/components/jobs/JobHeading';
+import { ApplicationCard } from '../../src/components/myJobs/ApplicationCard';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { JobsScreen } from '../../src/screens/jobs/JobsScreen';
 import { getIndiaDate } from '../../src/utils/dates';
@@ -15,6 +17,7 @@ import { advanceTime, runAction, TestDevice } from '../offline/support/TestDevic
 import { createFakeServices } from '../support/fakeServices';
 
 jest.mock('expo-haptics');
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 // Each render of a card renders its heading, so this spy counts the renders of cards.
 jest.mock('../../src/components/jobs/JobHeading', () => ({
   JobHeading: jest.fn(jest.requireActual('../../src/components/jobs/JobHeading').JobHeading),
@@ -92,4 +95,31 @@ test('without a Maps key, Job detail has no map and keeps the locality and Apply
   expect(screen.queryByLabelText('Map of Shakarpur')).toBeNull();
   expect(screen.getByText('Shakarpur')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Applied' })).toBeOnTheScreen();
+});
+
+describe('Call on a hired card', () => {
+  async function pressCall() {
+    const engagement = {
+      agreedWage: 950,
+      siteAddress: 'Plot 14',
+      reportingTime: '08:00',
+      contactPhone: '+919000000002',
+      cancelled: false,
+    };
+    const application = createApplication(createJob(), { status: 'hired', engagement });
+    await renderWithJobs(<ApplicationCard application={application} />, []);
+    await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Call' })));
+  }
+
+  test('opens the dialler with the contact number', async () => {
+    jest.mocked(openURL).mockResolvedValueOnce(true);
+    await pressCall();
+    expect(openURL).toHaveBeenLastCalledWith('tel:+919000000002');
+  });
+
+  test('shows the number when the device has no dialler', async () => {
+    jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity handles tel: URLs'));
+    await pressCall();
+    expect(screen.getByText(/Dial \+91 90000 00002/)).toBeOnTheScreen();
+  });
 });

@@ -9,6 +9,6 @@ export function useServiceInfo() {
   return useQuery({
     queryKey: ['serviceInfo'],
     queryFn: ({ signal }) => unwrap(api.GET('/service-info', { signal })),
-    meta: { persist: true },
+    meta: { persist: true, suppressErrorToast: true },
   });
 }

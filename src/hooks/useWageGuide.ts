@@ -14,7 +14,7 @@ function createWageGuideQuery(api: ApiClient, trade: Trade) {
     queryFn: ({ signal }) =>
       unwrap(api.GET('/wage-guide', { params: { query: { trade } }, signal })),
     staleTime: STALE_TIME_MS,
-    meta: { persist: true },
+    meta: { persist: true, suppressErrorToast: true },
   });
 }
 

@@ -41,7 +41,9 @@ export function JobTerms({ job, children }: { job: Job; children?: ReactNode }) 
         style={[styles.terms, { flexBasis: MIN_TERMS_WIDTH * fontScale }]}
       >
         <View style={styles.wage}>
-          <Text variant="amount">{formatRupees(job.dailyWage)}</Text>
+          <Text variant="amount" maxFontSizeMultiplier={1.8}>
+            {formatRupees(job.dailyWage)}
+          </Text>
           <Text variant="small" tone="muted">
             {t('common.perDay')}
           </Text>
