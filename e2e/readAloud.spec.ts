@@ -10,7 +10,7 @@ test('the language screen is spoken in each language', async ({ page, openApp })
   await expect
     .poll(speech.getSpokenTexts)
     .toEqual([
-      'हिन्दी के लिए, अ वाला खाना दबाएँ। फिर सबसे नीचे का बटन दबाएँ।',
+      'हिन्दी के लिए, अ वाला बटन दबाएँ। फिर सबसे नीचे का बटन दबाएँ।',
       'For English, tap the card with the letter A. Then tap the button at the bottom.',
     ]);
 });

@@ -1,4 +1,4 @@
-import { applyToJob, inviteWorker, setApplicationStatus } from '../support/api';
+import { applyToJob, createWorker, inviteWorker, setApplicationStatus } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
   chooseFilter,
@@ -16,6 +16,7 @@ import { capture, captureWhole } from './capture';
 import { createSampleJobs } from './sampleJobs';
 
 const JOB_LIST_URL = /\/jobs\?/;
+const LAXMI_NAGAR = { lat: 28.6304, lng: 77.2773 };
 
 test('job list', async ({ page, context, t, language, home, worker, openApp }) => {
   const jobs = await createSampleJobs(home, language);
@@ -49,6 +50,12 @@ test('job list', async ({ page, context, t, language, home, worker, openApp }) =
   await capture(page, 'jobs-offline');
   await openJob(page, jobs[0].title);
   await capture(page, 'job-detail-offline');
+});
+
+test('job list of the sample data', async ({ page, t, openApp }) => {
+  await openApp({ worker: await createWorker(LAXMI_NAGAR) });
+  await expect(getButton(page, t('jobs.apply')).first()).toBeVisible();
+  await capture(page, 'jobs-sample-data');
 });
 
 test('job list without jobs', async ({ page, t, home, worker, openApp }) => {

@@ -1,4 +1,6 @@
 import { applyToJob, inviteWorker, setApplicationStatus } from '../support/api';
+import { runSql } from '../support/database';
+import { listDiaryEntries } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import {
   backdateInvitation,
@@ -58,6 +60,30 @@ test('applications', async ({ page, context, t, language, home, worker, openApp,
   await getSheetButton(page, t('myJobs.withdraw.confirm')).click();
   await getVisibleText(page, t('offline.queued')).scrollIntoViewIfNeeded();
   await capture(page, 'my-jobs-offline');
+});
+
+test('finished job without a diary entry', async ({
+  page,
+  t,
+  language,
+  home,
+  worker,
+  openApp,
+  openTab,
+}) => {
+  const [job] = await createSampleJobs(home, language);
+  await setApplicationStatus((await applyToJob(worker, job.id)).id, 'hired');
+  await runSql('UPDATE jobs SET start_date = start_date - 10 WHERE id = $1', [job.id]);
+  const [entry] = await listDiaryEntries(worker);
+  await worker.api.DELETE('/diary/{id}', { params: { path: { id: entry.id } } });
+  await openApp({ worker });
+  await openTab('MyJobs');
+  await expect(page.getByText(t('myJobs.engagement.ended'))).toBeVisible();
+  await captureWhole(page, 'my-jobs-ended');
+
+  await getButton(page, t('myJobs.engagement.diary')).click();
+  await expect(page.getByText(t('diary.entry.missingTitle'))).toBeVisible();
+  await capture(page, 'diary-entry-missing');
 });
 
 test('invitations', async ({ page, t, language, home, worker, openApp }) => {

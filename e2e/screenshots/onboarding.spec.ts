@@ -71,7 +71,7 @@ test('refusals', async ({ page, t, worker, openApp }) => {
 test('profile setup', async ({ page, t, language, home, openApp }) => {
   await openApp({ worker: await signInByApi() });
   await getField(page, t('onboarding.fields.name')).fill(
-    language === 'hi' ? 'रमेश कुमार' : 'Ramesh Kumar',
+    language === 'hi' ? 'सैंपल कामगार' : 'Sample Worker',
   );
   await captureWhole(page, 'setup-1-name');
 

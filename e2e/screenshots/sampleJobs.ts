@@ -15,26 +15,26 @@ const TERMS = [
 /** Title, employer and locality. The last row has a title of the maximum length. */
 const NAMES = {
   en: [
-    ['Boundary wall brickwork', 'Sharma Builders', 'Shakarpur'],
-    ['Paint a 2 BHK flat', 'Anand Interiors', 'Preet Vihar'],
-    ['Unload cement bags', 'Verma Traders', 'Patparganj'],
-    ['Shop wiring', 'Khan Electricals', 'Nirman Vihar'],
-    ['Kitchen floor tiles', 'Gupta Homes', 'Mayur Vihar'],
+    ['Boundary wall brickwork', 'Sample Builders', 'Shakarpur'],
+    ['Paint a 2 BHK flat', 'Sample Interiors', 'Preet Vihar'],
+    ['Unload cement bags', 'Sample Traders', 'Patparganj'],
+    ['Shop wiring', 'Sample Electricals', 'Nirman Vihar'],
+    ['Kitchen floor tiles', 'Sample Homes', 'Mayur Vihar'],
     [
       'Cutting, bending and tying reinforcement for the columns and slabs of a hospital',
-      'Bansal Constructions and Infrastructure Private Limited',
+      'Sample Constructions and Infrastructure Private Limited',
       'Vasundhara Enclave Extension',
     ],
   ],
   hi: [
-    ['चारदीवारी की चिनाई', 'शर्मा बिल्डर्स', 'शकरपुर'],
-    ['दो कमरे के फ़्लैट की पुताई', 'आनंद इंटीरियर्स', 'प्रीत विहार'],
-    ['सीमेंट की बोरियाँ उतारना', 'वर्मा ट्रेडर्स', 'पटपड़गंज'],
-    ['दुकान की वायरिंग', 'खान इलेक्ट्रिकल्स', 'निर्माण विहार'],
-    ['फ़र्श पर टाइल लगाना', 'गुप्ता होम्स', 'मयूर विहार'],
+    ['चारदीवारी की चिनाई', 'सैंपल बिल्डर्स', 'शकरपुर'],
+    ['दो कमरे के फ़्लैट की पुताई', 'सैंपल इंटीरियर्स', 'प्रीत विहार'],
+    ['सीमेंट की बोरियाँ उतारना', 'सैंपल ट्रेडर्स', 'पटपड़गंज'],
+    ['दुकान की वायरिंग', 'सैंपल इलेक्ट्रिकल्स', 'निर्माण विहार'],
+    ['फ़र्श पर टाइल लगाना', 'सैंपल होम्स', 'मयूर विहार'],
     [
       'नए अस्पताल की चार मंज़िलों के कॉलम और छत के लिए सरिया काटना, मोड़ना और बाँधना है',
-      'बंसल कंस्ट्रक्शंस एंड इंफ़्रास्ट्रक्चर प्राइवेट लिमिटेड',
+      'सैंपल कंस्ट्रक्शंस एंड इंफ़्रास्ट्रक्चर प्राइवेट लिमिटेड',
       'वसुंधरा एन्क्लेव एक्सटेंशन',
     ],
   ],

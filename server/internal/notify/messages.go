@@ -28,11 +28,11 @@ var pushTexts = map[model.Language]map[model.NotificationType]pushText{
 		model.NotificationInvitation:    {"आपको काम पर बुलाया है", "दिहाड़ी {wage}। हाँ या ना कहने के लिए दबाएँ।"},
 		model.NotificationShortlisted:   {"आपका नाम सूची में आ गया", "काम देने वाले आपको रखने की सोच रहे हैं।"},
 		model.NotificationHired:         {"आपको काम मिल गया", "पता, समय और फ़ोन नंबर देखने के लिए दबाएँ।"},
-		model.NotificationRejected:      {"इस बार आप नहीं चुने गए", "अपनी अर्ज़ियाँ देखने के लिए दबाएँ।"},
+		model.NotificationRejected:      {"इस बार काम नहीं मिला", "अपनी अर्ज़ियाँ देखने के लिए दबाएँ।"},
 		model.NotificationJobCancelled:  {"आपका काम रद्द हो गया", "साइट पर जाने से पहले यहाँ दबाकर देख लें।"},
 		model.NotificationReportOutcome: {"आपकी शिकायत का जवाब आया", "नतीजा देखने के लिए दबाएँ।"},
 		model.NotificationReferral:      {"आपके साथी जुड़ गए", "वे आपके लिंक से RozKaam पर आए हैं।"},
-		model.NotificationJobAlert:      {"आपके पास में नया काम", "दिहाड़ी {wage}। देखने और अर्ज़ी देने के लिए दबाएँ।"},
+		model.NotificationJobAlert:      {"आस-पास नया काम आया", "दिहाड़ी {wage}। देखने और अर्ज़ी देने के लिए दबाएँ।"},
 	},
 }
 

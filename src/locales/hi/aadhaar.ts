@@ -35,6 +35,6 @@ export const aadhaar: Translation<typeof english> = {
     title: 'नाम नहीं मिल रहा',
     message:
       'आपकी प्रोफ़ाइल में नाम {{name}} है। नाम वैसे लिखें जैसे आपके अपने आधार कार्ड पर है, फिर दोबारा जाँच कराएँ।',
-    action: 'मेरा नाम बदलें',
+    action: 'नाम बदलें',
   },
 };

@@ -12,7 +12,7 @@ export const notifications: Translation<typeof english> = {
     invitation: 'आपको काम पर बुलाया है',
     shortlisted: 'आपका नाम सूची में आ गया',
     hired: 'आपको काम मिल गया',
-    rejected: 'इस बार आप नहीं चुने गए',
+    rejected: 'इस बार काम नहीं मिला',
     job_cancelled: 'आपका काम रद्द हो गया',
     report_outcome: 'आपकी शिकायत का जवाब आया',
     referral: 'आपके लिंक से कोई जुड़ा',

@@ -6,7 +6,7 @@ export const onboarding: Translation<typeof english> = {
     tagline: 'रोज़ का काम,\nघर के पास।',
     choose: 'भाषा चुनें',
     change: 'भाषा बदलें',
-    spokenChoice: 'हिन्दी के लिए, अ वाला खाना दबाएँ। फिर सबसे नीचे का बटन दबाएँ।',
+    spokenChoice: 'हिन्दी के लिए, अ वाला बटन दबाएँ। फिर सबसे नीचे का बटन दबाएँ।',
   },
   signIn: {
     title: 'आपका मोबाइल नंबर क्या है?',
@@ -14,7 +14,7 @@ export const onboarding: Translation<typeof english> = {
     phone: 'मोबाइल नंबर',
     submit: 'कोड भेजें',
     freeToUse: 'बिल्कुल मुफ़्त। काम के लिए कभी पैसे न दें।',
-    numberIsPrivate: 'बुलावा मानने पर ही काम देने वाले को आपका नंबर दिखता है।',
+    numberIsPrivate: 'बुलावे पर हाँ करने के बाद ही काम देने वाले को आपका नंबर दिखता है।',
     privacy: 'आपकी जानकारी का इस्तेमाल',
     invited: 'आपके साथी ने आपको बुलाया है। जुड़ने के लिए नंबर डालें।',
     retryInMinutes_one: 'बहुत बार कोशिश हो गई। {{count}} मिनट बाद कोशिश करें।',
@@ -43,7 +43,7 @@ export const onboarding: Translation<typeof english> = {
   },
   setup: {
     progress: '{{step}} / {{total}}',
-    spokenProgress: '{{total}} में से सवाल {{step}}।',
+    spokenProgress: 'कुल {{total}} सवाल हैं। सवाल नंबर {{step}}।',
     Name: {
       title: 'आपका नाम क्या है?',
       speech: 'अपना नाम वैसे लिखें जैसे आधार कार्ड पर है। कीबोर्ड का माइक दबाकर बोल भी सकते हैं।',
@@ -55,14 +55,14 @@ export const onboarding: Translation<typeof english> = {
     Experience: {
       title: 'आपका तजुर्बा और दिहाड़ी',
       speech:
-        'बताएँ कि आपने कितने साल काम किया है और एक दिन की कितनी दिहाड़ी चाहते हैं। प्लस और माइनस के बटन दबाएँ।',
+        'बताएँ कि आपने कितने साल काम किया है और आपको कितनी दिहाड़ी चाहिए। प्लस और माइनस के बटन दबाएँ।',
     },
     Location: {
       title: 'आप कहाँ रहते हैं?',
       speech: 'फ़ोन की लोकेशन लेने के लिए ऊपर वाला बटन दबाएँ, या अपना पिन कोड लिखें।',
     },
     submit: 'सेव करें और काम देखें',
-    adultStatement: 'सेव करके आप मानते हैं कि आपकी उम्र 18 साल या ज़्यादा है।',
+    adultStatement: 'सेव करने का मतलब है कि आपकी उम्र 18 साल या ज़्यादा है।',
     addInviteCode: 'मेरे पास इनवाइट कोड है',
     inviteCode: 'इनवाइट कोड (ज़रूरी नहीं)',
     signOut: 'साइन आउट करें',
@@ -88,9 +88,9 @@ export const onboarding: Translation<typeof english> = {
     tradeOther: 'आपके काम का नाम',
     tradeOtherRequired: 'अपने काम का नाम लिखें।',
     experience: 'कितने साल का तजुर्बा',
-    experienceNone: 'नया',
-    experienceRange: '{{min}} से {{max}} तक की पूरी संख्या लिखें।',
-    wage: 'एक दिन की कितनी दिहाड़ी चाहिए',
+    experienceNone: 'शुरुआत',
+    experienceRange: '{{min}} से {{max}} तक पूरे साल लिखें।',
+    wage: 'कितनी दिहाड़ी चाहिए',
     wageRange: '{{min}} से {{max}} तक पूरे रुपये लिखें।',
     wageGuide: 'आपके आस-पास इस काम की आम दिहाड़ी {{wage}} है।',
   },

@@ -14,7 +14,7 @@ export const reports: Translation<typeof english> = {
   form: {
     question: 'क्या गड़बड़ है?',
     reasonRequired: 'चुनें कि क्या गड़बड़ है।',
-    text: 'और बताएँ (चाहें तो)',
+    text: 'और बताएँ (ज़रूरी नहीं)',
     textPlaceholder: 'क्या हुआ?',
     characterCount: '{{count}} / {{max}}',
     textTooLong: 'बहुत लंबा है: {{count}} / {{max}}। थोड़ा छोटा करें।',
@@ -31,7 +31,7 @@ export const reports: Translation<typeof english> = {
   confirmation: {
     sent: 'शिकायत भेज दी',
     queued: 'शिकायत सेव हो गई',
-    duplicate: 'आप इसकी शिकायत कर चुके हैं',
+    duplicate: 'आपने यह शिकायत पहले ही कर दी है',
     message: 'हमारी टीम इसकी जाँच करेगी। नतीजा “मेरी शिकायतें” में दिखेगा।',
   },
   list: {
