@@ -11,6 +11,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/store"
 )
 
 func newAPIKeysCommand() *cobra.Command {
@@ -39,19 +40,16 @@ func newCreateAPIKeyCommand() *cobra.Command {
 			if keyName == "" {
 				return errors.New("--name must name the holder of the key")
 			}
-			database, err := openDatabase(command.Context())
-			if err != nil {
+			return runWithMigratedDatabase(command.Context(), func(database *store.Store) error {
+				key, secret, err := database.CreateAPIKey(command.Context(), keyName, keyRole)
+				if err != nil {
+					return err
+				}
+				// Standard output holds only the secret, so that a script can capture it.
+				command.PrintErrf("Created %s key %s. Store the secret now; it cannot be shown again.\n", key.Role, key.ID)
+				_, err = fmt.Fprintln(command.OutOrStdout(), secret)
 				return err
-			}
-			defer database.Close()
-			key, secret, err := database.CreateAPIKey(command.Context(), keyName, keyRole)
-			if err != nil {
-				return err
-			}
-			// Standard output holds only the secret, so that a script can capture it.
-			command.PrintErrf("Created %s key %s. Store the secret now; it cannot be shown again.\n", key.Role, key.ID)
-			_, err = fmt.Fprintln(command.OutOrStdout(), secret)
-			return err
+			})
 		},
 	}
 	command.Flags().StringVar(&role, "role", "", "partner or moderator")
@@ -65,16 +63,13 @@ func newListAPIKeysCommand() *cobra.Command {
 		Short: "List all keys, without their secrets",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			database, err := openDatabase(command.Context())
-			if err != nil {
-				return err
-			}
-			defer database.Close()
-			keys, err := database.ListAPIKeys(command.Context())
-			if err != nil {
-				return err
-			}
-			return printAPIKeys(command.OutOrStdout(), keys)
+			return runWithMigratedDatabase(command.Context(), func(database *store.Store) error {
+				keys, err := database.ListAPIKeys(command.Context())
+				if err != nil {
+					return err
+				}
+				return printAPIKeys(command.OutOrStdout(), keys)
+			})
 		},
 	}
 }
@@ -89,16 +84,13 @@ func newRevokeAPIKeyCommand() *cobra.Command {
 			if err != nil {
 				return errors.New("ID must be a UUID from the output of api-keys list")
 			}
-			database, err := openDatabase(command.Context())
-			if err != nil {
-				return err
-			}
-			defer database.Close()
-			if err := database.RevokeAPIKey(command.Context(), keyID); err != nil {
-				return fmt.Errorf("revoke key %s: %w", keyID, err)
-			}
-			command.PrintErrf("Revoked key %s.\n", keyID)
-			return nil
+			return runWithMigratedDatabase(command.Context(), func(database *store.Store) error {
+				if err := database.RevokeAPIKey(command.Context(), keyID); err != nil {
+					return fmt.Errorf("revoke key %s: %w", keyID, err)
+				}
+				command.PrintErrf("Revoked key %s.\n", keyID)
+				return nil
+			})
 		},
 	}
 }

@@ -1,11 +1,10 @@
 package main
 
 import (
-	"errors"
-
 	"github.com/spf13/cobra"
 
 	"rozkaam/server/internal/locality"
+	"rozkaam/server/internal/store"
 )
 
 func newImportLocalitiesCommand() *cobra.Command {
@@ -17,19 +16,9 @@ func newImportLocalitiesCommand() *cobra.Command {
 		Args: cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, args []string) error {
 			ctx := command.Context()
-			database, err := openDatabase(ctx)
-			if err != nil {
-				return err
-			}
-			defer database.Close()
-			hasPending, err := database.HasPendingMigrations(ctx)
-			if err != nil {
-				return err
-			}
-			if hasPending {
-				return errors.New("the database has pending migrations; run the migrate command first")
-			}
-			return locality.ImportDirectory(ctx, database, args[0], command.OutOrStdout())
+			return runWithMigratedDatabase(ctx, func(database *store.Store) error {
+				return locality.ImportDirectory(ctx, database, args[0], command.OutOrStdout())
+			})
 		},
 	}
 }

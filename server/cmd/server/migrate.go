@@ -6,6 +6,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"rozkaam/server/internal/app"
+	"rozkaam/server/internal/store"
 )
 
 func newMigrateCommand() *cobra.Command {
@@ -14,16 +15,13 @@ func newMigrateCommand() *cobra.Command {
 		Short: "Apply pending migrations and load the built-in towns",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			database, err := openDatabase(command.Context())
-			if err != nil {
-				return err
-			}
-			defer database.Close()
-			if err := app.Migrate(command.Context(), database); err != nil {
-				return err
-			}
-			fmt.Fprintln(command.OutOrStdout(), "The database is up to date.")
-			return nil
+			return runWithDatabase(command.Context(), func(database *store.Store) error {
+				if err := app.Migrate(command.Context(), database); err != nil {
+					return err
+				}
+				fmt.Fprintln(command.OutOrStdout(), "The database is up to date.")
+				return nil
+			})
 		},
 	}
 }

@@ -2,8 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"log/slog"
 	"os"
 	"time"
@@ -39,12 +37,8 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer database.Close()
-	isOutdated, err := database.HasPendingMigrations(ctx)
-	if err != nil {
-		return fmt.Errorf("read the schema version: %w", err)
-	}
-	if isOutdated {
-		return errors.New("the database has pending migrations: run the migrate command first")
+	if err := checkSchemaCurrent(ctx, database); err != nil {
+		return err
 	}
 
 	application, err := app.New(app.Options{
