@@ -21,7 +21,7 @@ func (h *handler) SearchLocalities(
 func (h *handler) FindNearestLocality(
 	ctx context.Context, request contract.FindNearestLocalityRequestObject,
 ) (contract.FindNearestLocalityResponseObject, error) {
-	nearest, err := h.Store.NearestLocality(ctx, model.Position{Lat: request.Body.Lat, Lng: request.Body.Lng})
+	nearest, err := h.Store.FindNearestLocality(ctx, model.Position{Lat: request.Body.Lat, Lng: request.Body.Lng})
 	if err != nil {
 		return nil, err
 	}

@@ -16,7 +16,7 @@ func (h *handler) ListSchemes(
 		return nil, err
 	}
 	// Without a locality nearby, State is empty and the labour card links to the national site.
-	locality, err := h.Store.NearestLocality(ctx, model.Position{Lat: profile.Lat, Lng: profile.Lng})
+	locality, err := h.Store.FindNearestLocality(ctx, model.Position{Lat: profile.Lat, Lng: profile.Lng})
 	if err != nil && !errors.Is(err, model.ErrNotFound) {
 		return nil, err
 	}

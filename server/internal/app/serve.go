@@ -77,11 +77,8 @@ func (app *App) Serve(ctx context.Context, listeners Listeners) error {
 }
 
 func (app *App) buildTasks() []schedule.Task {
-	database := app.options.Store
-	return append(schedule.NewMaintenanceTasks(database),
-		schedule.Task{Name: "sweep_deliveries", Spec: "@every 5s", Run: app.queue.Sweep},
-		schedule.Task{Name: "purge_notifications", Spec: "@hourly", Run: schedule.RepeatInBatches(database.PurgeNotifications)},
-	)
+	return append(schedule.NewMaintenanceTasks(app.options.Store),
+		schedule.Task{Name: "sweep_deliveries", Spec: "@every 5s", Run: app.queue.Sweep})
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {

@@ -87,7 +87,7 @@ func TestSearch(t *testing.T) {
 		estimated, err := locality.Search(t.Context(), database, "Udaharanganj")
 		require.NoError(t, err)
 
-		nearest, err := database.NearestLocality(t.Context(), estimated[0].Position)
+		nearest, err := database.FindNearestLocality(t.Context(), estimated[0].Position)
 
 		require.NoError(t, err)
 		assert.NotEqual(t, "Udaharanganj", nearest.Name)
@@ -102,7 +102,7 @@ func TestNearestLocalityIsMeasuredInKilometresNotDegrees(t *testing.T) {
 		{Locality: model.Locality{Name: "10.6 km east", Position: model.Position{Lat: 30, Lng: 77.11}}},
 	}))
 
-	nearest, err := database.NearestLocality(t.Context(), model.Position{Lat: 30, Lng: 77})
+	nearest, err := database.FindNearestLocality(t.Context(), model.Position{Lat: 30, Lng: 77})
 
 	require.NoError(t, err)
 	assert.Equal(t, "10.6 km east", nearest.Name)

@@ -74,7 +74,7 @@ func (sender *GorushSender) Send(ctx context.Context, token string, payload Push
 	if payload.Platform == model.PlatformIOS {
 		notification = newIOSNotification(token, payload, sender.settings.APNSTopic)
 	}
-	response, err := sender.post(ctx, notification)
+	response, err := sender.postNotification(ctx, notification)
 	switch {
 	case err != nil:
 		return fmt.Errorf("post to Gorush: %w", err)
@@ -123,7 +123,7 @@ func newIOSNotification(token string, payload PushPayload, topic string) gorushN
 	}
 }
 
-func (sender *GorushSender) post(ctx context.Context, notification gorushNotification) (gorushResponse, error) {
+func (sender *GorushSender) postNotification(ctx context.Context, notification gorushNotification) (gorushResponse, error) {
 	var result gorushResponse
 	body, err := json.Marshal(map[string][]gorushNotification{"notifications": {notification}})
 	if err != nil {

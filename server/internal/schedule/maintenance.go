@@ -23,6 +23,7 @@ func NewMaintenanceTasks(database *store.Store) []Task {
 		{Name: "purge_sign_in_codes", Spec: everyHour, Run: RepeatInBatches(database.PurgeSignInCodes)},
 		{Name: "purge_aadhaar_challenges", Spec: everyHour, Run: RepeatInBatches(database.PurgeAadhaarChallenges)},
 		{Name: "purge_sessions", Spec: everyHour, Run: RepeatInBatches(database.PurgeSessions)},
+		{Name: "purge_notifications", Spec: everyHour, Run: RepeatInBatches(database.PurgeNotifications)},
 		{Name: "purge_rate_limit_events", Spec: everyHour, Run: RepeatInBatches(database.PurgeRateLimitEvents)},
 	}
 }

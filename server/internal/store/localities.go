@@ -64,9 +64,9 @@ func (s *Store) FindLocalityMatches(ctx context.Context, lookup model.LocalityLo
 	return pgx.CollectRows(rows, pgx.RowToStructByName[model.LocalityMatch])
 }
 
-// NearestLocality returns the locality nearest to position, or model.ErrNotFound when there is
+// FindNearestLocality returns the locality nearest to position, or model.ErrNotFound when there is
 // none within 50 km.
-func (s *Store) NearestLocality(ctx context.Context, position model.Position) (model.Locality, error) {
+func (s *Store) FindNearestLocality(ctx context.Context, position model.Position) (model.Locality, error) {
 	// The index orders by degrees, which are shorter east to west, so several rows are compared.
 	var nearby []model.Locality
 	err := s.db.WithContext(ctx).Raw(`

@@ -93,7 +93,7 @@ func (s *Store) runModeration(ctx context.Context, action moderationAction, step
 
 func notifyReportOutcome(tx *gorm.DB, reporterID, reportID uuid.UUID) error {
 	err := recordNotification(tx, model.Notification{
-		UserID: reporterID, Type: model.NotificationReportOutcome, ReportID: &reportID, CreatedAt: tx.NowFunc(),
+		UserID: reporterID, Type: model.NotificationReportOutcome, ReportID: &reportID,
 	})
 	if err != nil {
 		return err

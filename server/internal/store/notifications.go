@@ -66,15 +66,6 @@ func (s *Store) MarkNotificationsRead(ctx context.Context, userID, newestID uuid
 	})
 }
 
-// PurgeNotifications deletes up to limit notifications older than model.NotificationRetention, and
-// returns their count.
-func (s *Store) PurgeNotifications(ctx context.Context, limit int) (int, error) {
-	return s.purge(ctx, `
-		DELETE FROM notifications WHERE id = ANY(ARRAY(
-			SELECT id FROM notifications WHERE created_at < ? LIMIT ? FOR UPDATE SKIP LOCKED))`,
-		s.now().Add(-model.NotificationRetention), limit)
-}
-
 func selectVisibleNotifications(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return tx.Table("notifications").
 		Joins("LEFT JOIN jobs ON jobs.id = notifications.job_id").
@@ -83,7 +74,7 @@ func selectVisibleNotifications(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
 }
 
 // recordNotification stores notification under a new ID, queues a push to each of the user's devices
-// and publishes model.LiveNotifications. A zero CreatedAt means now.
+// and publishes model.LiveNotifications.
 func recordNotification(tx *gorm.DB, notification model.Notification) error {
 	notification.ID = model.NewID()
 	if err := tx.Create(&notification).Error; err != nil {
@@ -96,5 +87,5 @@ func recordNotification(tx *gorm.DB, notification model.Notification) error {
 }
 
 func recordJobNotification(tx *gorm.DB, workerID uuid.UUID, kind model.NotificationType, jobID uuid.UUID) error {
-	return recordNotification(tx, model.Notification{UserID: workerID, Type: kind, JobID: &jobID, CreatedAt: tx.NowFunc()})
+	return recordNotification(tx, model.Notification{UserID: workerID, Type: kind, JobID: &jobID})
 }

@@ -33,6 +33,15 @@ func (s *Store) ConsumeRateLimits(ctx context.Context, limits ...model.RateLimit
 	return receipt, err
 }
 
+// CheckRateLimit returns model.ErrRateLimited when limit is exhausted. It records no event.
+func (s *Store) CheckRateLimit(ctx context.Context, limit model.RateLimit) error {
+	wait, err := getRateLimitWait(s.db.WithContext(ctx), s.getBucket(limit), limit)
+	if wait > 0 {
+		return model.NewRateLimitError(wait)
+	}
+	return err
+}
+
 // RefundRateLimits removes the events of receipt, for an attempt that must not count.
 func (s *Store) RefundRateLimits(ctx context.Context, receipt RateLimitReceipt) error {
 	return s.db.WithContext(ctx).Where("id IN ?", receipt.eventIDs).Delete(&rateLimitEvent{}).Error

@@ -35,7 +35,7 @@ func applyReferral(tx *gorm.DB, referredID uuid.UUID, typedCode string, rewardRu
 			return err
 		}
 	}
-	notification := model.Notification{UserID: referrer.ID, Type: model.NotificationReferral, CreatedAt: tx.NowFunc()}
+	notification := model.Notification{UserID: referrer.ID, Type: model.NotificationReferral}
 	if err := recordNotification(tx, notification); err != nil {
 		return err
 	}
