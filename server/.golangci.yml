@@ -3,8 +3,20 @@ run:
   allow-serial-runners: true
 linters:
   enable:
-    [bodyclose, errorlint, gocritic, misspell, nilerr, noctx, revive, unconvert, unparam, depguard]
+    - bodyclose
+    - depguard
+    - errorlint
+    - forbidigo
+    - gocritic
+    - misspell
+    - nilerr
+    - noctx
+    - revive
+    - unconvert
+    - unparam
   settings:
+    forbidigo:
+      forbid: [{ pattern: '^rapid\.Check$', msg: propertytest.Check fixes the seed }]
     depguard:
       rules:
         gin:

@@ -14,6 +14,7 @@ import (
 	"pgregory.net/rapid"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/propertytest"
 )
 
 const validAadhaarNumber = "999941057058"
@@ -65,7 +66,7 @@ func TestMaskAadhaarNumbers(t *testing.T) {
 
 func TestMaskAadhaarNumbersRemovesANumberFromAnySurroundingText(t *testing.T) {
 	surroundingText := rapid.StringOf(rapid.SampledFrom([]rune("0129४ -+aक")))
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		text := surroundingText.Draw(t, "prefix") + validAadhaarNumber + surroundingText.Draw(t, "suffix")
 		assert.NotContains(t, model.MaskAadhaarNumbers(text), validAadhaarNumber)
 	})

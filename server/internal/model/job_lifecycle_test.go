@@ -10,6 +10,7 @@ import (
 	"pgregory.net/rapid"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/propertytest"
 )
 
 var firstWorkday = time.Date(2027, time.January, 11, 0, 0, 0, 0, time.UTC)
@@ -33,7 +34,7 @@ func TestJobStatusOnlyMovesForward(t *testing.T) {
 }
 
 func TestJobEndsExactlyWhenItReadsAsClosed(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		job := newOpenJob(rapid.IntRange(1, 365).Draw(t, "durationDays"))
 		now := job.EndsAt().Add(time.Duration(rapid.IntRange(-90_000, 90_000).Draw(t, "offsetSeconds")) * time.Second)
 

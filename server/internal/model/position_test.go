@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/propertytest"
 )
 
 func TestDistanceFromDelhiToMumbai(t *testing.T) {
@@ -17,7 +18,7 @@ func TestDistanceFromDelhiToMumbai(t *testing.T) {
 }
 
 func TestBoxOfDegreesPerKmContainsTheCircle(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		centre := model.Position{Lat: rapid.Float64Range(6, 38).Draw(t, "lat"), Lng: 77}
 		latOffset := float64(rapid.IntRange(-5000, 5000).Draw(t, "latOffset")) / 10_000
 		lngOffset := float64(rapid.IntRange(-5000, 5000).Draw(t, "lngOffset")) / 10_000

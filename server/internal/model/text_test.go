@@ -7,6 +7,7 @@ import (
 	"pgregory.net/rapid"
 
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/propertytest"
 )
 
 func TestCleanTextCollapsesWhitespace(t *testing.T) {
@@ -40,7 +41,7 @@ func TestCleanRequiredTextRefusesTextWithoutAVisibleCharacter(t *testing.T) {
 }
 
 func TestCleanTextIsIdempotent(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		cleaned := model.CleanText(rapid.String().Draw(t, "text"))
 
 		assert.Equal(t, cleaned, model.CleanText(cleaned))

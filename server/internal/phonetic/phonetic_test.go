@@ -7,6 +7,7 @@ import (
 	"pgregory.net/rapid"
 
 	"rozkaam/server/internal/phonetic"
+	"rozkaam/server/internal/propertytest"
 )
 
 func TestRomanize(t *testing.T) {
@@ -49,7 +50,7 @@ func TestCompareTextCountsEdits(t *testing.T) {
 }
 
 func TestCompareTextIsSymmetric(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		word := rapid.StringMatching(`[a-d]{0,8}`)
 		first, second := word.Draw(t, "first"), word.Draw(t, "second")
 		assert.Equal(t, phonetic.CompareText(first, second), phonetic.CompareText(second, first))

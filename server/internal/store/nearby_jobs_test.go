@@ -13,6 +13,7 @@ import (
 
 	"rozkaam/server/internal/apitest"
 	"rozkaam/server/internal/model"
+	"rozkaam/server/internal/propertytest"
 )
 
 var sampleTrades = []model.Trade{model.TradeMason, model.TradeHelper, model.TradeWelder}
@@ -119,7 +120,7 @@ func TestNearbyJobPagesEqualAFullScan(t *testing.T) {
 	t.Parallel()
 	fixture := newNearbyFixture(t)
 
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		search := fixture.drawSearch(t)
 		limit := rapid.SampledFrom([]int{20, 7, 100}).Draw(t, "limit")
 
@@ -131,7 +132,7 @@ func TestNearbyJobCountEqualsAFullScan(t *testing.T) {
 	t.Parallel()
 	fixture := newNearbyFixture(t)
 
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		search := fixture.drawSearch(t)
 
 		count, err := fixture.server.Store.CountNearbyJobs(t.Context(), search, model.MaxJobCount)
