@@ -4,9 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"rozkaam/server/internal/api/contract"
 	"rozkaam/server/internal/apitest"
 	"rozkaam/server/internal/model"
 )
@@ -35,38 +33,28 @@ func TestRegisteringAgainEarnsNeitherBonusNorReferral(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	referrer, worker := server.NewWorker(), server.NewWorker()
-	inviteCode := apitest.Decode[contract.Wallet](referrer.Get("/wallet")).InviteCode
+	inviteCode := getStoredWallet(referrer).InviteCode
 	worker.Delete("/account").RequireStatus(204)
 
 	worker = server.SignIn(worker.Phone)
 	worker.Get("/profile").RequireError(model.ErrNotFound)
-	worker.Post("/profile", apitest.NewProfileInput(apitest.Object{"referralCode": inviteCode})).RequireStatus(200)
+	saved := saveWithReferralCode(worker, inviteCode)
 
-	assert.Zero(t, apitest.Decode[contract.Wallet](worker.Get("/wallet")).Balance)
-	assert.Zero(t, apitest.Decode[contract.Wallet](referrer.Get("/wallet")).ReferralCount)
+	assert.False(t, saved.BonusGranted)
+	assert.False(t, saved.ReferralApplied)
+	assert.Zero(t, getStoredWallet(worker).Balance)
+	assert.Zero(t, getStoredWallet(referrer).ReferralCount)
 }
 
 func TestDeletionKeepsTheReferrersCount(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	referrer := server.NewWorker()
-	inviteCode := apitest.Decode[contract.Wallet](referrer.Get("/wallet")).InviteCode
+	inviteCode := getStoredWallet(referrer).InviteCode
 
 	server.NewWorker(apitest.Object{"referralCode": inviteCode}).Delete("/account").RequireStatus(204)
 
-	assert.Equal(t, 1, apitest.Decode[contract.Wallet](referrer.Get("/wallet")).ReferralCount)
-}
-
-func TestDeletionDoesNotLiftASuspension(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	worker := server.NewWorker()
-	server.NewModerator().Patch("/moderation/users/"+worker.ID.String(), apitest.Object{"status": "suspended"}).RequireStatus(200)
-
-	worker.Delete("/account").RequireStatus(204)
-
-	_, err := server.Store.CreateSession(t.Context(), worker.Phone, nil)
-	require.ErrorIs(t, err, model.ErrAccountSuspended)
+	assert.Equal(t, 1, getStoredWallet(referrer).ReferralCount)
 }
 
 func TestDeletionWithdrawsOnlyOpenApplications(t *testing.T) {
@@ -75,7 +63,7 @@ func TestDeletionWithdrawsOnlyOpenApplications(t *testing.T) {
 	worker := server.NewWorker()
 	for _, status := range []string{"applied", "shortlisted", "hired", "rejected"} {
 		job := server.NewJob()
-		worker.Post("/jobs/"+job.ID.String()+"/apply", nil).RequireStatus(200)
+		sendApply(worker, job).RequireStatus(200)
 		server.Exec("UPDATE applications SET status = $1 WHERE job_id = $2", status, job.ID)
 	}
 
@@ -103,27 +91,33 @@ func TestDeletionDeclinesOnlyUnexpiredInvitations(t *testing.T) {
 	assert.Equal(t, []bool{false, true}, isDeclined)
 }
 
-func TestWritesThatRaceWithDeletionLeaveNothingOpen(t *testing.T) {
+func TestWritesThatRaceWithDeletionLeaveNoRowOfTheWorker(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	job := server.NewJob()
-	for range 10 {
-		worker := server.NewWorker()
-		requests := []func() apitest.Response{
+	f := newHiringFixture(t)
+	for round := range raceRoundCount {
+		f = f.withNewWorker()
+		worker, referred := f.worker, f.SignIn(f.NewPhone())
+		referral := apitest.Object{"referralCode": getStoredWallet(worker).InviteCode}
+
+		responses := raceRequests(
 			func() apitest.Response { return worker.Delete("/account") },
-			func() apitest.Response { return worker.Post("/jobs/"+job.ID.String()+"/apply", nil) },
-			func() apitest.Response { return worker.Post("/profile", apitest.NewProfileInput()) },
-			func() apitest.Response { return worker.Put("/blocks/"+job.EmployerID.String(), nil) },
+			func() apitest.Response { return sendApply(worker, f.job) },
+			func() apitest.Response { return sendProfile(worker, nil) },
+			func() apitest.Response { return sendDeviceToken(worker, worker.ID.String()) },
+			func() apitest.Response { return worker.Patch("/settings", apitest.Object{"language": "hi"}) },
+			func() apitest.Response { return worker.Put("/diary/"+model.NewID().String(), newDiaryEntryInput(nil)) },
+			func() apitest.Response { return sendProfile(referred, referral) },
 			func() apitest.Response {
-				return worker.Post("/reports", apitest.Object{"targetType": "job", "targetId": job.ID, "reason": "fraud", "text": "text"})
+				return f.partner.Post("/partner/jobs", f.newJobInput(apitest.Object{"dailyWage": 900 + round}))
 			},
-		}
-		for _, response := range apitest.SendParallel(len(requests), func(index int) apitest.Response { return requests[index]() }) {
+		)
+
+		responses[0].RequireStatus(204)
+		for _, response := range responses {
 			assert.Less(t, response.Status, 500, response.Body)
 		}
+		assert.Subset(t, []string{"applications", "users"}, findTablesContaining(f.Server, worker.ID.String()))
 	}
 
-	for _, rows := range []string{"worker_profiles", "blocks", "applications WHERE status = 'applied'", "reports WHERE text <> ''"} {
-		assert.Zero(t, server.CountRows(rows), rows)
-	}
+	assert.Zero(t, f.CountRows("applications WHERE status <> 'withdrawn'"))
 }

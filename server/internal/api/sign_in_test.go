@@ -189,8 +189,8 @@ func TestSuspensionOutlivesAccountDeletion(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	worker := s.NewWorker()
-	s.Exec("UPDATE phone_records SET suspended = true")
-	s.Exec("UPDATE users SET status = 'deleted', phone = NULL, phone_hash = NULL")
+	s.NewModerator().Patch("/moderation/users/"+worker.ID.String(), apitest.Object{"status": "suspended"}).RequireStatus(200)
+	worker.Delete("/account").RequireStatus(204)
 
 	sendCodeVerification(s, worker.Phone, receiveSignInCode(s, worker.Phone)).RequireError(model.ErrAccountSuspended)
 

@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"crypto/rand"
 	"fmt"
 	"maps"
 	"math"
@@ -68,12 +67,8 @@ func NewProfileInput(overrides ...Object) Object {
 // NewEmployer registers a verified employer.
 func (s *Server) NewEmployer() model.Employer {
 	s.T.Helper()
-	// A worker's registration supplies the user and phone record, which then change app.
-	employer := model.Employer{ID: s.SignIn(s.NewPhone()).ID, Name: "Test Builders", Verified: true}
-	s.Exec("DELETE FROM sessions WHERE user_id = $1", employer.ID)
-	s.Exec(`WITH changed AS (UPDATE users SET app_kind = 'employer' WHERE id = $1 RETURNING phone_hash)
-		UPDATE phone_records SET app_kind = 'employer' WHERE phone_hash = (SELECT phone_hash FROM changed)`, employer.ID)
-	s.Exec("INSERT INTO employers (id, name, verified) VALUES ($1, $2, $3)", employer.ID, employer.Name, employer.Verified)
+	employer, err := s.Store.SaveEmployer(s.T.Context(), s.NewPhone(), "Test Builders", new(true))
+	require.NoError(s.T, err)
 	return employer
 }
 
@@ -120,8 +115,7 @@ func (s *Server) NewPartner() Client { return s.newKeyClient(model.APIKeyRolePar
 func (s *Server) NewModerator() Client { return s.newKeyClient(model.APIKeyRoleModerator) }
 
 func (s *Server) newKeyClient(role model.APIKeyRole) Client {
-	secret := rand.Text()
-	s.Exec("INSERT INTO api_keys (id, name, role, key_hash, created_at) VALUES ($1, $2, $3, $4, $5)",
-		model.NewID(), "test "+secret[:6], role, model.HashAPIKey(secret), s.Clock.Now())
+	_, secret, err := s.Store.CreateAPIKey(s.T.Context(), "test "+string(role), role)
+	require.NoError(s.T, err)
 	return s.NewClient(secret)
 }

@@ -50,3 +50,17 @@ func QueryColumn[T any](s *Server, query string, args ...any) []T {
 	require.NoError(s.T, err)
 	return values
 }
+
+// DumpRows returns, by table, the text of each row that matches the regular expression pattern.
+// It reads every table, so it covers a new one too.
+func (s *Server) DumpRows(pattern string) map[string][]string {
+	s.T.Helper()
+	rowsByTable := map[string][]string{}
+	for _, table := range QueryColumn[string](s, "SELECT tablename::text FROM pg_tables WHERE schemaname = 'public'") {
+		query := "SELECT to_json(source)::text FROM " + table + " source WHERE to_json(source)::text ~ $1 ORDER BY 1"
+		if rows := QueryColumn[string](s, query, pattern); len(rows) > 0 {
+			rowsByTable[table] = rows
+		}
+	}
+	return rowsByTable
+}

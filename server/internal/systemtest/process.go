@@ -10,6 +10,8 @@ import (
 	"rozkaam/server/internal/apitest"
 )
 
+const maxLoggedOutputBytes = 64 << 10
+
 // Process is a child process that ends with the test.
 type Process struct {
 	Output *apitest.LogBuffer
@@ -31,7 +33,8 @@ func StartProcess(t testing.TB, command *exec.Cmd, stopSignal os.Signal) *Proces
 	t.Cleanup(func() {
 		process.Stop(stopSignal)
 		if t.Failed() {
-			t.Logf("output of %s:\n%s", command.Path, process.Output)
+			output := process.Output.String()
+			t.Logf("last output of %s:\n%s", command.Path, output[max(0, len(output)-maxLoggedOutputBytes):])
 		}
 	})
 	return process

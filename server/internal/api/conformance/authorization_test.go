@@ -23,7 +23,7 @@ func TestOperationRefusesEveryCredentialButItsOwn(t *testing.T) {
 	}
 	f = newFixture(f.server)
 	maps.Copy(clients, f.clients)
-	rowsBefore := dumpRows(f.server, "")
+	rowsBefore := f.server.DumpRows("")
 
 	for _, op := range listOperations(t) {
 		for credential, client := range clients {
@@ -36,7 +36,7 @@ func TestOperationRefusesEveryCredentialButItsOwn(t *testing.T) {
 		}
 	}
 
-	assert.Equal(t, rowsBefore, dumpRows(f.server, ""))
+	assert.Equal(t, rowsBefore, f.server.DumpRows(""))
 }
 
 func TestAuthenticationPrecedesValidation(t *testing.T) {
@@ -83,7 +83,7 @@ func TestAnotherWorkerNeitherReadsNorChangesTheRecords(t *testing.T) {
 	t.Parallel()
 	f := newFixture(newServer(t))
 	ownerPattern := f.worker.ID.String() + "|" + f.idsByCollection["diary"].String()
-	rowsBefore := dumpRows(f.server, ownerPattern)
+	rowsBefore := f.server.DumpRows(ownerPattern)
 	privateValues := []string{privateText, f.worker.Phone, f.worker.ID.String()}
 	for _, collection := range strings.Fields("invitations applications reports diary") {
 		privateValues = append(privateValues, f.idsByCollection[collection].String())
@@ -101,5 +101,5 @@ func TestAnotherWorkerNeitherReadsNorChangesTheRecords(t *testing.T) {
 		}
 	}
 
-	assert.Equal(t, rowsBefore, dumpRows(f.server, ownerPattern))
+	assert.Equal(t, rowsBefore, f.server.DumpRows(ownerPattern))
 }

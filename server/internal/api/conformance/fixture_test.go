@@ -73,15 +73,3 @@ func newFixture(s *apitest.Server) fixture {
 		},
 	}
 }
-
-// dumpRows returns the rows of every table, except the localities, that contain pattern.
-func dumpRows(s *apitest.Server, pattern string) []string {
-	tables := apitest.QueryColumn[string](s,
-		"SELECT tablename::text FROM pg_tables WHERE schemaname = 'public' AND tablename NOT LIKE 'localit%'")
-	selects := make([]string, len(tables))
-	for index, table := range tables {
-		selects[index] = "SELECT '" + table + "' || source::text AS line FROM " + table + " source"
-	}
-	return apitest.QueryColumn[string](s,
-		"SELECT line FROM ("+strings.Join(selects, " UNION ALL ")+") lines WHERE line ~ $1 ORDER BY line", pattern)
-}

@@ -28,7 +28,7 @@ func TestBaselineRequestOfEveryOperationIsValid(t *testing.T) {
 func TestInvalidValueIsRefusedByNameAndNotStoredOrEchoed(t *testing.T) {
 	t.Parallel()
 	f := newFixture(newServer(t))
-	rowsBefore := dumpRows(f.server, "")
+	rowsBefore := f.server.DumpRows("")
 
 	for _, op := range listOperations(t) {
 		for _, in := range op.inputs {
@@ -44,7 +44,7 @@ func TestInvalidValueIsRefusedByNameAndNotStoredOrEchoed(t *testing.T) {
 		}
 	}
 
-	assert.Equal(t, rowsBefore, dumpRows(f.server, ""))
+	assert.Equal(t, rowsBefore, f.server.DumpRows(""))
 	assert.NotContains(t, f.server.Logs.String(), echoMarker)
 }
 
