@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import type { Services } from '../src/services/types';
 import { getIndiaDate } from '../src/utils/dates';
-import { respondWith } from './offline/support/FakeApi';
-import { createJob, createPage } from './offline/support/records';
-import { advanceTime, runAction, TestDevice } from './offline/support/TestDevice';
+import { respondWith } from './support/FakeApi';
+import { createJob, createPage } from './support/records';
+import { advanceTime, pressButton, TestDevice } from './support/TestDevice';
 import { createFakeServices } from './support/fakeServices';
 
 jest.mock('expo-font', () => ({
@@ -40,9 +40,6 @@ function launchFromNotification(data: unknown) {
   };
   return launchApp({ push: { ...createFakeServices().push, subscribeToTaps } });
 }
-
-const pressButton = (name: string | RegExp) =>
-  runAction(() => fireEvent.press(screen.getByRole('button', { name })));
 
 test('an invitation notification that launches the app opens Invitations', async () => {
   await launchFromNotification({ type: 'invitation', jobId: 'job-1' });

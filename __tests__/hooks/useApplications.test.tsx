@@ -7,10 +7,10 @@ import {
   useApply,
   useWithdraw,
 } from '../../src/hooks/useApplications';
-import { respondWith, respondWithError } from '../offline/support/FakeApi';
-import { FakeSocket } from '../offline/support/FakeSocket';
-import { createApplication, createJob, createPage } from '../offline/support/records';
-import { advanceTime, runAction, TestDevice } from '../offline/support/TestDevice';
+import { respondWith, respondWithError } from '../support/FakeApi';
+import { FakeSocket } from '../support/FakeSocket';
+import { createApplication, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 const job = createJob();
 const APPLY_ROUTE = 'POST /jobs/job-1/apply';

@@ -4,9 +4,9 @@ import {
   usePendingInvitationCount,
   useReplyToInvitation,
 } from '../../src/hooks/useInvitations';
-import { respondWith } from '../offline/support/FakeApi';
-import { createInvitation, createJob, createPage } from '../offline/support/records';
-import { advanceTime, runAction, TestDevice } from '../offline/support/TestDevice';
+import { respondWith } from '../support/FakeApi';
+import { createInvitation, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 const HOUR_MS = 3_600_000;
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useJob } from '../../src/hooks/useJob';
 import { DEFAULT_JOB_FILTERS, useJobs, type JobFilters } from '../../src/hooks/useJobs';
 import { useSaveProfile } from '../../src/hooks/useProfile';
-import { respondWith, respondWithError } from '../offline/support/FakeApi';
-import { createJob, createPage } from '../offline/support/records';
-import { runAction, TestDevice } from '../offline/support/TestDevice';
+import { respondWith, respondWithError } from '../support/FakeApi';
+import { createJob, createPage } from '../support/records';
+import { runAction, TestDevice } from '../support/TestDevice';
 
 const nearMason = createJob({ id: 'near-mason', distanceKm: 1, dailyWage: 700 });
 const painter = createJob({ id: 'painter', distanceKm: 5, trade: 'painter', dailyWage: 800 });

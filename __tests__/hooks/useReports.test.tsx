@@ -1,5 +1,5 @@
 import { useReports, useSubmitReport } from '../../src/hooks/useReports';
-import { runAction, TestDevice } from '../offline/support/TestDevice';
+import { runAction, TestDevice } from '../support/TestDevice';
 
 test('a queued report is listed as waiting, even when the list has never loaded', async () => {
   const device = new TestDevice();

@@ -7,7 +7,7 @@ import type { Job } from '../../src/api/types';
 import { createPagedQuery } from '../../src/hooks/usePagedList';
 import { startCachePersistence } from '../../src/offline/cachePersistence';
 import { createQueryClient } from '../../src/offline/queryClient';
-import { createJob, createPage } from './support/records';
+import { createJob, createPage } from '../support/records';
 
 const CACHE_KEY = 'user/user-a/cache';
 const DAY_MS = 86_400_000;

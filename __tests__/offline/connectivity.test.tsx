@@ -5,10 +5,10 @@ import { REQUEST_TIMEOUT_MS } from '../../src/api/client';
 import { useApplicationState, useApply } from '../../src/hooks/useApplications';
 import { useIsOnline } from '../../src/hooks/useIsOnline';
 import { DEFAULT_JOB_FILTERS, useJobs } from '../../src/hooks/useJobs';
-import { respondWith, respondWithError } from './support/FakeApi';
-import { FakeSocket } from './support/FakeSocket';
-import { createApplication, createJob, createPage } from './support/records';
-import { advanceTime, runAction, TestDevice } from './support/TestDevice';
+import { respondWith, respondWithError } from '../support/FakeApi';
+import { FakeSocket } from '../support/FakeSocket';
+import { createApplication, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 const job = createJob();
 

@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openURL } from 'expo-linking';
@@ -8,13 +7,11 @@ import type { Job } from '../../src/api/types';
 import { JobDetail } from '../../src/components/jobDetail/JobDetail';
 import { JobHeading } from '../../src/components/jobs/JobHeading';
 import { ApplicationCard } from '../../src/components/myJobs/ApplicationCard';
-import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { JobsScreen } from '../../src/screens/jobs/JobsScreen';
 import { getIndiaDate } from '../../src/utils/dates';
-import { respondWith } from '../offline/support/FakeApi';
-import { createApplication, createJob, createPage } from '../offline/support/records';
-import { advanceTime, runAction, TestDevice } from '../offline/support/TestDevice';
-import { createFakeServices } from '../support/fakeServices';
+import { respondWith } from '../support/FakeApi';
+import { createApplication, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 jest.mock('expo-haptics');
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -33,13 +30,7 @@ async function renderWithJobs(element: ReactElement, jobs: Job[]) {
   const device = new TestDevice();
   device.api.handle('GET /jobs', () => respondWith(createPage(jobs)));
   device.api.handle('POST /jobs/job-0/apply', () => respondWith(createApplication(jobs[0]!)));
-  render(
-    <ServicesContext value={createFakeServices({ JobMap: null })}>
-      <NavigationContainer>{element}</NavigationContainer>
-    </ServicesContext>,
-    { wrapper: device.Providers },
-  );
-  await advanceTime(1_000);
+  await device.renderScreen(element);
   return device;
 }
 

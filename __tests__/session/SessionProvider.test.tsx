@@ -6,16 +6,10 @@ import { StorageError } from '../../src/api/errors';
 import { useApi } from '../../src/contexts/ApiContext';
 import { OutboxContext } from '../../src/contexts/OutboxContext';
 import { useSession } from '../../src/contexts/SessionContext';
-import { respondWith, respondWithError } from '../offline/support/FakeApi';
-import { FakeSocket } from '../offline/support/FakeSocket';
-import { createApplication, createJob, createPage } from '../offline/support/records';
-import {
-  advanceTime,
-  runAction,
-  SESSION_A,
-  SESSION_B,
-  TestDevice,
-} from '../offline/support/TestDevice';
+import { respondWith, respondWithError } from '../support/FakeApi';
+import { FakeSocket } from '../support/FakeSocket';
+import { createApplication, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, SESSION_A, SESSION_B, TestDevice } from '../support/TestDevice';
 
 const job = createJob();
 const APPLY_ROUTE = 'POST /jobs/job-1/apply';

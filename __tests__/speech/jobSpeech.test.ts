@@ -1,6 +1,6 @@
 import type { Job } from '../../src/api/types';
 import { describeJob, quoteEmployerText } from '../../src/speech/jobSpeech';
-import { createJob } from '../offline/support/records';
+import { createJob } from '../support/records';
 
 const NOW = Date.parse('2027-01-10T12:00+05:30');
 const job = createJob({

@@ -1,9 +1,9 @@
 import { useLanguage } from '../../src/contexts/LanguageContext';
 import { useApply } from '../../src/hooks/useApplications';
-import { respondWith } from '../offline/support/FakeApi';
-import { FakeSocket } from '../offline/support/FakeSocket';
-import { createApplication, createJob, createPage } from '../offline/support/records';
-import { advanceTime, runAction, TestDevice } from '../offline/support/TestDevice';
+import { respondWith } from '../support/FakeApi';
+import { FakeSocket } from '../support/FakeSocket';
+import { createApplication, createJob, createPage } from '../support/records';
+import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 const job = createJob();
 

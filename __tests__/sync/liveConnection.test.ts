@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { startLiveConnection } from '../../src/sync/liveConnection';
-import { FakeSocket } from '../offline/support/FakeSocket';
+import { FakeSocket } from '../support/FakeSocket';
 
 const onConnect = jest.fn();
 const onUpdate = jest.fn();

@@ -4,7 +4,7 @@ import {
   getJobProgress,
   sortActiveHiresFirst,
 } from '../../src/utils/jobProgress';
-import { createApplication, createInvitation, createJob } from '../offline/support/records';
+import { createApplication, createInvitation, createJob } from '../support/records';
 
 const DAY_BEFORE_START = Date.parse('2027-01-10T12:00+05:30');
 const THIRD_DAY = Date.parse('2027-01-13T12:00+05:30');

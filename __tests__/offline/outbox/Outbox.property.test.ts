@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { flushPromises } from '../support/FakeClock';
-import { OUTCOMES, OutboxSimulation, TAP_TYPES, USER_IDS } from '../support/OutboxSimulation';
+import { flushPromises } from '../../support/FakeClock';
+import { OUTCOMES, OutboxSimulation, TAP_TYPES, USER_IDS } from '../../support/OutboxSimulation';
 
 const SEED = 20270110;
 const SCHEDULE_COUNT = 2_000;

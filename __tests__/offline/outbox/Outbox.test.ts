@@ -2,9 +2,9 @@ import { ApiError, StorageError } from '../../../src/api/errors';
 import type { Command } from '../../../src/offline/outbox/commands';
 import { Outbox } from '../../../src/offline/outbox/Outbox';
 import { OutboxStore, type StoredItem } from '../../../src/offline/outbox/OutboxStore';
-import { FakeClock, flushPromises } from '../support/FakeClock';
-import { FakeStorage } from '../support/FakeStorage';
-import { createJob } from '../support/records';
+import { FakeClock, flushPromises } from '../../support/FakeClock';
+import { FakeStorage } from '../../support/FakeStorage';
+import { createJob } from '../../support/records';
 
 const RETRY_DELAY_MS = 2_000;
 const apply: Command = { type: 'apply', job: createJob() };

@@ -3,7 +3,7 @@ import createClient from 'openapi-fetch';
 import type { paths } from '../../../src/api/schema';
 import { sendCommand } from '../../../src/offline/delivery/sendCommand';
 import { OutboxStore } from '../../../src/offline/outbox/OutboxStore';
-import { FakeStorage } from '../support/FakeStorage';
+import { FakeStorage } from '../../support/FakeStorage';
 import version1 from './fixtures/version1.json';
 
 // The fixture is what installed apps hold. Add a fixture for a new format, and never edit this one.

@@ -1,8 +1,8 @@
-import { ApiError } from '../../../src/api/errors';
-import { getBackoffDelay } from '../../../src/offline/backoff';
-import type { Command } from '../../../src/offline/outbox/commands';
-import { Outbox } from '../../../src/offline/outbox/Outbox';
-import { OutboxStore, type StoredItem } from '../../../src/offline/outbox/OutboxStore';
+import { ApiError } from '../../src/api/errors';
+import { getBackoffDelay } from '../../src/offline/backoff';
+import type { Command } from '../../src/offline/outbox/commands';
+import { Outbox } from '../../src/offline/outbox/Outbox';
+import { OutboxStore, type StoredItem } from '../../src/offline/outbox/OutboxStore';
 import { FakeClock, flushPromises } from './FakeClock';
 import { FakeStorage } from './FakeStorage';
 import { createJob } from './records';

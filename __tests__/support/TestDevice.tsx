@@ -1,18 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { NavigationContainer } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, renderHook, screen } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { DataProvider } from '../../../src/contexts/DataProvider';
-import { LanguageProvider } from '../../../src/contexts/LanguageContext';
-import { ServicesContext } from '../../../src/contexts/ServicesContext';
-import { ToastProvider } from '../../../src/contexts/ToastContext';
-import type { PushService, SecureStorage, Services } from '../../../src/services/types';
-import type { Session } from '../../../src/session/storedSession';
+import { DataProvider } from '../../src/contexts/DataProvider';
+import { LanguageProvider } from '../../src/contexts/LanguageContext';
+import { ServicesContext } from '../../src/contexts/ServicesContext';
+import { ToastProvider } from '../../src/contexts/ToastContext';
+import type { PushService, SecureStorage } from '../../src/services/types';
+import type { Session } from '../../src/session/storedSession';
 import { FakeApi } from './FakeApi';
+import { createFakeServices } from './fakeServices';
 import { FakeSocket } from './FakeSocket';
+import { createFakeSpeech } from './fakeSpeech';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
@@ -46,6 +49,10 @@ export async function runAction(action: () => unknown): Promise<void> {
   await advanceTime();
 }
 
+export function pressButton(name: string | RegExp): Promise<void> {
+  return runAction(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
 /** A phone that runs the real DataProvider against a FakeApi. User A is signed in. */
 export class TestDevice {
   readonly api = new FakeApi();
@@ -61,13 +68,17 @@ export class TestDevice {
     requestPermission: jest.fn<Promise<boolean>, [string]>().mockResolvedValue(false),
     getToken: jest.fn<ReturnType<PushService['getToken']>, []>().mockResolvedValue(null),
     unregister: jest.fn().mockResolvedValue(undefined),
+    subscribeToTaps: () => () => {},
   };
 
-  private readonly services = {
+  readonly speech = createFakeSpeech();
+
+  readonly services = createFakeServices({
     apiUrl: 'http://api.test',
     sessionStorage: this.sessionStorage,
     push: this.push,
-  } as unknown as Services;
+    speech: this.speech,
+  });
 
   readonly Providers = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={this.services}>
@@ -86,6 +97,12 @@ export class TestDevice {
     const { result } = renderHook(useHook, { wrapper: this.Providers });
     await advanceTime();
     return result;
+  }
+
+  /** Starts the app with `element` as its only screen. */
+  async renderScreen(element: ReactElement): Promise<void> {
+    render(<NavigationContainer>{element}</NavigationContainer>, { wrapper: this.Providers });
+    await advanceTime(1_000);
   }
 
   /** Ends the app at once. A throttled cache write is lost. */

@@ -1,4 +1,4 @@
-import type { Application, Invitation, Job } from '../../../src/api/types';
+import type { Application, Invitation, Job } from '../../src/api/types';
 
 export function createJob(overrides: Partial<Job> = {}): Job {
   return {

@@ -1,4 +1,4 @@
-import type { Clock } from '../../../src/offline/outbox/Outbox';
+import type { Clock } from '../../src/offline/outbox/Outbox';
 
 export class FakeClock implements Clock {
   private time = 0;

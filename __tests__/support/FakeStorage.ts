@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../../src/offline/outbox/OutboxStore';
+import type { KeyValueStorage } from '../../src/offline/outbox/OutboxStore';
 
 /** One process's access to `entries`. Operations complete in order, as in AsyncStorage. */
 export class FakeStorage implements KeyValueStorage {
