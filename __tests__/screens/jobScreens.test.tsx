@@ -10,7 +10,7 @@ import { ApplicationCard } from '../../src/components/myJobs/ApplicationCard';
 import { JobsScreen } from '../../src/screens/jobs/JobsScreen';
 import { getIndiaDate } from '../../src/utils/dates';
 import { respondWith } from '../support/FakeApi';
-import { createApplication, createJob, createPage } from '../support/records';
+import { createApplication, createEngagement, createJob, createPage } from '../support/records';
 import { advanceTime, runAction, TestDevice } from '../support/TestDevice';
 
 jest.mock('expo-haptics');
@@ -90,13 +90,7 @@ test('without a Maps key, Job detail has no map and keeps the locality and Apply
 
 describe('Call on a hired card', () => {
   async function pressCall() {
-    const engagement = {
-      agreedWage: 950,
-      siteAddress: 'Plot 14',
-      reportingTime: '08:00',
-      contactPhone: '+919000000002',
-      cancelled: false,
-    };
+    const engagement = createEngagement();
     const application = createApplication(createJob(), { status: 'hired', engagement });
     await renderWithJobs(<ApplicationCard application={application} />, []);
     await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Call' })));

@@ -50,7 +50,7 @@ export async function runAction(action: () => unknown): Promise<void> {
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
-  return runAction(() => fireEvent.press(screen.getByRole('button', { name })));
+  return runAction(() => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 /** A phone that runs the real DataProvider against a FakeApi. User A is signed in. */

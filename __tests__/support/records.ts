@@ -1,4 +1,4 @@
-import type { Application, Invitation, Job } from '../../src/api/types';
+import type { Application, Engagement, Invitation, Job } from '../../src/api/types';
 
 export function createJob(overrides: Partial<Job> = {}): Job {
   return {
@@ -29,6 +29,17 @@ export function createApplication(job: Job, overrides: Partial<Application> = {}
     status: 'applied',
     createdAt: '2027-01-10T07:00:00Z',
     job,
+    ...overrides,
+  };
+}
+
+export function createEngagement(overrides: Partial<Engagement> = {}): Engagement {
+  return {
+    agreedWage: 950,
+    siteAddress: 'Plot 14, Shakarpur',
+    reportingTime: '08:00',
+    contactPhone: '+919000000002',
+    cancelled: false,
     ...overrides,
   };
 }

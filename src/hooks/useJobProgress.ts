@@ -1,6 +1,7 @@
 import type { Job } from '../api/types';
 import { getJobProgress, type JobProgress } from '../utils/jobProgress';
 import { useApplications, useApplicationState } from './useApplications';
+import { useCurrentTime } from './useCurrentTime';
 import { useInvitations } from './useInvitations';
 
 /** Combines the application and the invitation for `job`, queued changes included. */
@@ -8,8 +9,9 @@ export function useJobProgress(job: Job): { progress: JobProgress; isWaiting: bo
   const { status, isWaiting } = useApplicationState(job);
   const application = useApplications().items?.find(({ jobId }) => jobId === job.id);
   const invitation = useInvitations().items?.find(({ jobId }) => jobId === job.id);
+  const now = useCurrentTime();
   return {
-    progress: getJobProgress(job, { status, engagement: application?.engagement }, invitation),
+    progress: getJobProgress(job, { status, engagement: application?.engagement }, invitation, now),
     isWaiting: isWaiting || Boolean(invitation?.isWaiting),
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import { FIRST_MONTH, getMonth, listWeeks, shiftMonth } from '../../diary/calendar';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme';
 import { formatDatePattern, getIndiaDate } from '../../utils/dates';
 import { IconButton, Text } from '../common';
@@ -19,7 +20,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ initialDate, marks, onPressDay }: MonthCalendarProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const today = getIndiaDate();
+  const today = getIndiaDate(useCurrentTime());
   const [month, setMonth] = useState(getMonth(initialDate ?? today));
   const weeks = listWeeks(month);
   // The second week of a month always has seven days.

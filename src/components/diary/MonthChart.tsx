@@ -5,6 +5,7 @@ import type { DiaryEntry } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { getMonth, listMonths } from '../../diary/calendar';
 import { getMonthTotals } from '../../diary/totals';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { formatDatePattern, getIndiaDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/rupees';
@@ -20,7 +21,8 @@ const SERIES = [
 export function MonthChart({ entries }: { entries: readonly DiaryEntry[] }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const months = getMonthTotals(entries, listMonths(getMonth(getIndiaDate()), MONTH_COUNT));
+  const now = useCurrentTime();
+  const months = getMonthTotals(entries, listMonths(getMonth(getIndiaDate(now)), MONTH_COUNT));
   const maxAmount = Math.max(...months.flatMap(({ earned, received }) => [earned, received]));
   if (maxAmount === 0) return null;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useJobProgress } from '../../hooks/useJobProgress';
 import { useWageGuide } from '../../hooks/useWageGuide';
 import { describeJob, describePay, quoteEmployerText } from '../../speech/jobSpeech';
@@ -23,6 +24,7 @@ import { WageCard } from './WageCard';
 export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promise<void> }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const navigation = useNavigation();
   const { progress, isWaiting } = useJobProgress(job);
   const medianWage = useWageGuide(job.trade);
@@ -45,7 +47,7 @@ export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promi
       onRefresh={onRefresh}
       headerCenter={
         <HeaderPill
-          label={t('jobs.detail.posted', { timeAgo: formatTimeAgo(job.createdAt, language) })}
+          label={t('jobs.detail.posted', { timeAgo: formatTimeAgo(job.createdAt, language, now) })}
         />
       }
       footer={<JobDetailFooter job={job} progress={progress} isWaiting={isWaiting} />}
@@ -56,7 +58,7 @@ export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promi
       )}
       {progress.stage === 'invited' && (
         <Notice icon="mail-open" title={t('myJobs.invitation.invited')}>
-          {formatTimeToReply(progress.invitation.expiresAt, language)}
+          {formatTimeToReply(progress.invitation.expiresAt, language, now)}
         </Notice>
       )}
       <WageCard job={agreedJob} medianWage={medianWage} />

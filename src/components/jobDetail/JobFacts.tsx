@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
@@ -12,13 +13,14 @@ import { Card, Icon, Text, type IconName } from '../common';
 export function JobFacts({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { phase, dayCount } = getJobSchedule(job);
+  const now = useCurrentTime();
+  const { phase, dayCount } = getJobSchedule(job, now);
   return (
     <View style={styles.row}>
       <Fact
         icon="calendar"
         label={t(phase === 'upcoming' ? 'jobs.detail.starts' : 'jobs.detail.started')}
-        value={formatDay(job.startDate, language)}
+        value={formatDay(job.startDate, language, now)}
       />
       <Fact
         icon="time"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/types';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { colors, spacing, type Tone } from '../../theme';
 import { getJobSchedule } from '../../utils/jobSchedule';
 import { formatRupees } from '../../utils/rupees';
@@ -16,7 +17,8 @@ const comparisonAppearances: Record<WageComparison['level'], { tone: Tone; icon:
 
 export function WageCard({ job, medianWage }: { job: Job; medianWage: number | null }) {
   const { t } = useTranslation();
-  const { dayCount } = getJobSchedule(job);
+  const now = useCurrentTime();
+  const { dayCount } = getJobSchedule(job, now);
   const comparison = medianWage === null ? null : compareWage(job.dailyWage, medianWage);
 
   return (

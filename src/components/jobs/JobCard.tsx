@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { useApplicationState } from '../../hooks/useApplications';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { sizes, spacing } from '../../theme';
 import { isJobOpen } from '../../utils/jobSchedule';
 import { Card } from '../common';
@@ -21,11 +22,12 @@ interface JobCardProps {
 
 export const JobCard = memo(function JobCard({ job, hasAcceptedInvitation }: JobCardProps) {
   const { status, isWaiting } = useApplicationState(job);
+  const now = useCurrentTime();
 
   function renderAction() {
     if (hasAcceptedInvitation) return <ProgressPill status="accepted" style={styles.pill} />;
     if (status && status !== 'applied') return <ProgressPill status={status} style={styles.pill} />;
-    if (!isJobOpen(job)) return <ProgressPill status="job_closed" style={styles.pill} />;
+    if (!isJobOpen(job, now)) return <ProgressPill status="job_closed" style={styles.pill} />;
     if (isWaiting) return null;
     return (
       <ApplyButton job={job} hasApplied={status === 'applied'} size="medium" style={styles.apply} />

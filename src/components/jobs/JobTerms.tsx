@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { getJobSchedule } from '../../utils/jobSchedule';
@@ -19,15 +20,16 @@ const MIN_TERMS_WIDTH = 120;
 export function JobTerms({ job, children }: { job: Job; children?: ReactNode }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
 
-  const { phase, dayCount } = getJobSchedule(job);
+  const { phase, dayCount } = getJobSchedule(job, now);
   const dates =
     phase === 'running'
       ? preventLineBreaks(t('jobs.daysLeft', { count: dayCount }))
       : t('jobs.schedule', {
-          day: formatDay(job.startDate, language),
+          day: formatDay(job.startDate, language, now),
           duration: preventLineBreaks(t('common.days', { count: dayCount })),
         });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApplicationStatus } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import type { ApplicationItem } from '../../hooks/useApplications';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatTimeAgo } from '../../utils/dates';
 import { canWithdraw } from '../../utils/jobProgress';
 import { preventLineBreaks } from '../../utils/lineBreaks';
@@ -26,6 +27,7 @@ export const ApplicationCard = memo(function ApplicationCard({
 }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const { job, status, engagement, isWaiting, createdAt } = application;
   const completedSteps = engagement?.cancelled ? 0 : STEPS.indexOf(status) + 1;
 
@@ -55,7 +57,7 @@ export const ApplicationCard = memo(function ApplicationCard({
       {isWaiting && <QueuedLabel />}
       {canWithdraw(status) && (
         <CardFooter
-          caption={t('myJobs.appliedAgo', { timeAgo: formatTimeAgo(createdAt, language) })}
+          caption={t('myJobs.appliedAgo', { timeAgo: formatTimeAgo(createdAt, language, now) })}
         >
           <WithdrawButton job={job} label={t('myJobs.withdraw.action')} variant="link" />
         </CardFooter>

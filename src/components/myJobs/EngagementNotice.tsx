@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Engagement, Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatReportingTime, getEngagementPhase } from '../../utils/jobProgress';
 import { formatRupees } from '../../utils/rupees';
 import { Notice } from '../common';
@@ -16,7 +17,8 @@ interface EngagementNoticeProps {
 export function EngagementNotice({ job, status, engagement }: EngagementNoticeProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const phase = getEngagementPhase(job, engagement);
+  const now = useCurrentTime();
+  const phase = getEngagementPhase(job, engagement, now);
 
   if (phase !== 'active') {
     return (
@@ -30,7 +32,7 @@ export function EngagementNotice({ job, status, engagement }: EngagementNoticePr
     );
   }
   const lines = [
-    formatReportingTime(job, engagement, language),
+    formatReportingTime(job, engagement, language, now),
     engagement.siteAddress,
     t('myJobs.engagement.agreedWage', { wage: formatRupees(engagement.agreedWage) }),
   ];

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { InvitationItem } from '../../hooks/useInvitations';
 import { spacing } from '../../theme';
 import { formatTimeToReply, isLastDayToReply } from '../../utils/replyDeadline';
@@ -23,6 +24,7 @@ export const InvitationCard = memo(function InvitationCard({
   invitation: InvitationItem;
 }) {
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const { id, job, status, expiresAt, engagement, isWaiting } = invitation;
 
   function renderBody() {
@@ -39,8 +41,8 @@ export const InvitationCard = memo(function InvitationCard({
       <>
         <JobTerms job={job}>
           <StatusPill
-            label={formatTimeToReply(expiresAt, language)}
-            tone={isLastDayToReply(expiresAt) ? 'waiting' : 'info'}
+            label={formatTimeToReply(expiresAt, language, now)}
+            tone={isLastDayToReply(expiresAt, now) ? 'waiting' : 'info'}
             style={styles.timeLeft}
           />
         </JobTerms>

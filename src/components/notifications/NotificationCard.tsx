@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Notification, NotificationType } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { openNotification } from '../../navigation/notificationRoutes';
 import { colors, radius, shadows, spacing, type Tone } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
@@ -34,6 +35,7 @@ export const NotificationCard = memo(function NotificationCard({
 }: NotificationCardProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const navigation = useNavigation();
 
   function formatDetails() {
@@ -71,7 +73,7 @@ export const NotificationCard = memo(function NotificationCard({
         <View style={styles.footer}>
           {isNew && <StatusPill label={t('notifications.unread')} tone="info" />}
           <Text variant="small" tone="muted">
-            {formatTimeAgo(createdAt, language)}
+            {formatTimeAgo(createdAt, language, now)}
           </Text>
         </View>
       </View>

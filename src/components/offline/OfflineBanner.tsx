@@ -1,28 +1,22 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFocusedDataTime } from '../../hooks/useFocusedDataTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors, spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { Icon, Text } from '../common';
 
-const AGE_REFRESH_MS = 60_000;
-
 function OfflineBanner({ topInset }: { topInset: number }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const dataTime = useFocusedDataTime();
-  const [now, setNow] = useState(() => Date.now());
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), AGE_REFRESH_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useCurrentTime();
 
   return (
     <View

@@ -5,6 +5,7 @@ import type { Block } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useUnblockEmployer } from '../../hooks/useBlocks';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { Button, Card, IconTile, Text } from '../common';
@@ -12,6 +13,7 @@ import { Button, Card, IconTile, Text } from '../common';
 export function BlockCard({ block: { employer, createdAt } }: { block: Block }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const { showToast, showErrorToast } = useToast();
   const { mutate, isPending, isSuccess } = useUnblockEmployer();
 
@@ -30,7 +32,7 @@ export function BlockCard({ block: { employer, createdAt } }: { block: Block }) 
         <View style={styles.lines}>
           <Text variant="subtitle">{employer.name}</Text>
           <Text variant="small" tone="muted">
-            {t('reports.blocked.since', { timeAgo: formatTimeAgo(createdAt, language) })}
+            {t('reports.blocked.since', { timeAgo: formatTimeAgo(createdAt, language, now) })}
           </Text>
         </View>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportStatus } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ReportItem } from '../../hooks/useReports';
 import { spacing, type Tone } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
@@ -20,6 +21,7 @@ const statusAppearances: Record<ReportStatus, { tone: Tone; icon: IconName }> = 
 export const ReportCard = memo(function ReportCard({ report }: { report: ReportItem }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const now = useCurrentTime();
   const { reason, status } = report;
   return (
     <Card speechId={report.id} testID="report-card">
@@ -30,7 +32,7 @@ export const ReportCard = memo(function ReportCard({ report }: { report: ReportI
             {report.targetName || t(`reports.list.${report.targetType}`)}
           </Text>
           <Text variant="small" tone="muted">
-            {`${t(`reports.reasons.${reason}`)} · ${formatTimeAgo(report.createdAt, language)}`}
+            {`${t(`reports.reasons.${reason}`)} · ${formatTimeAgo(report.createdAt, language, now)}`}
           </Text>
         </View>
       </View>
