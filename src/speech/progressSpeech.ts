@@ -1,5 +1,6 @@
-import type { Application, Engagement, Invitation, Job, Language } from '../api/types';
+import type { Engagement, Job, Language } from '../api/types';
 import { i18n } from '../locales';
+import type { ApplicationItem, InvitationItem } from '../offline/overlays';
 import {
   formatReportingTime,
   getEngagementPhase,
@@ -32,11 +33,12 @@ function describeEngagement(
   ];
 }
 
-/** Says where the worker stands with `job` and what to do next. */
+/** Says where the worker stands with `job` and what to do next. `isWaiting` means unsent. */
 export function describeProgress(
   job: Job,
   progress: JobProgress,
   language: Language,
+  isWaiting = false,
 ): SpeechItem[] {
   const t = i18n.getFixedT(language);
   switch (progress.stage) {
@@ -48,7 +50,7 @@ export function describeProgress(
     }
     case 'responded': {
       const status = t(`myJobs.status.${progress.status}`);
-      const nextStep = t(`myJobs.nextStep.${progress.status}`);
+      const nextStep = t(isWaiting ? 'offline.queued' : `myJobs.nextStep.${progress.status}`);
       return [{ text: t('myJobs.speech.status', { status, nextStep }) }];
     }
     case 'open':
@@ -68,18 +70,21 @@ export function describeWorkAndWage(
 }
 
 /** The items have the job's ID. */
-export function describeApplication(application: Application, language: Language): SpeechItem[] {
-  const { job, engagement } = application;
+export function describeApplication(
+  application: ApplicationItem,
+  language: Language,
+): SpeechItem[] {
+  const { job, engagement, isWaiting } = application;
   const dailyWage = engagement?.agreedWage ?? job.dailyWage;
   return [
     { text: describeWorkAndWage({ trade: job.trade, dailyWage }, language) },
-    ...describeProgress(job, getJobProgress(job, application, undefined), language),
+    ...describeProgress(job, getJobProgress(job, application, undefined), language, isWaiting),
   ].map((item) => ({ ...item, id: job.id }));
 }
 
 /** The items have the invitation's ID. */
-export function describeInvitation(invitation: Invitation, language: Language): SpeechItem[] {
-  const { id, job, status, engagement } = invitation;
+export function describeInvitation(invitation: InvitationItem, language: Language): SpeechItem[] {
+  const { id, job, status, engagement, isWaiting } = invitation;
   const dailyWage = engagement?.agreedWage ?? job.dailyWage;
   const progress: JobProgress =
     status === 'declined' || status === 'expired'
@@ -87,6 +92,6 @@ export function describeInvitation(invitation: Invitation, language: Language): 
       : getJobProgress(job, undefined, invitation);
   return [
     { text: describeJob({ ...job, dailyWage }, language) },
-    ...describeProgress(job, progress, language),
+    ...describeProgress(job, progress, language, isWaiting),
   ].map((item) => ({ ...item, id }));
 }

@@ -6,8 +6,8 @@ import type { LiveResource } from '../api/types';
 import { useOutbox } from '../contexts/OutboxContext';
 import { useToast } from '../contexts/ToastContext';
 import { i18n } from '../locales';
-import { describeDrop } from '../offline/outbox/describeDrop';
-import type { Command } from '../offline/outbox/commands';
+import { describeDrop, filterDroppedItems } from '../offline/outbox/droppedItems';
+import { COMMAND_TYPES, type Command } from '../offline/outbox/commands';
 
 /** A rejection means that these cached resources no longer match the server. */
 function getOutdatedResources(command: Command): LiveResource[] {
@@ -21,7 +21,7 @@ export function useDroppedItemAlerts(): void {
   const { showToast } = useToast();
 
   useEffect(() => {
-    const getDroppedItems = () => outbox.getItems().filter(({ dropCause }) => dropCause);
+    const getDroppedItems = () => filterDroppedItems(outbox.getItems(), COMMAND_TYPES);
     const knownIds = new Set(getDroppedItems().map(({ id }) => id));
 
     return outbox.subscribe(() => {

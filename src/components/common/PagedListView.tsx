@@ -64,6 +64,9 @@ export function PagedListView<Item>({
     [player, items, getItemId],
   );
 
+  // Another segment or filter replaces the list while its screen stays open.
+  useEffect(() => () => player?.stop(), [player]);
+
   const reportFirstVisibleIndex = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
       onFirstVisibleIndexChange?.(viewableItems[0]?.index ?? 0),

@@ -37,7 +37,7 @@ export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promi
     ...describePay(agreedJob, medianWage, language),
     quoteEmployerText(job.description),
     { text: t('reports.neverPay') },
-    ...describeProgress(job, progress, language),
+    ...describeProgress(job, progress, language, isWaiting),
   ];
 
   return (

@@ -5,12 +5,12 @@ import { useOutbox } from '../../contexts/OutboxContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useOutboxSelector } from '../../hooks/useOutbox';
 import type { CommandType } from '../../offline/outbox/commands';
-import { describeDrop } from '../../offline/outbox/describeDrop';
-import type { OutboxItem } from '../../offline/outbox/Outbox';
+import { describeDrop, filterDroppedItems } from '../../offline/outbox/droppedItems';
+import type { StoredItem } from '../../offline/outbox/OutboxStore';
 import { sizes, spacing } from '../../theme';
 import { Icon, Notice, Touchable } from '../common';
 
-function DroppedItem({ item }: { item: OutboxItem }) {
+function DroppedItem({ item }: { item: StoredItem }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const { showErrorToast } = useToast();
@@ -37,8 +37,9 @@ function DroppedItem({ item }: { item: OutboxItem }) {
 
 /** Lists the writes of the given types that the server rejected, each until it is dismissed. */
 export function DroppedItems({ types }: { types: readonly CommandType[] }) {
-  const items = useOutboxSelector((allItems) => allItems).filter(
-    ({ command, dropCause }) => dropCause && types.includes(command.type),
+  const items = filterDroppedItems(
+    useOutboxSelector((allItems) => allItems),
+    types,
   );
   if (items.length === 0) return null;
   return (

@@ -15,10 +15,12 @@ import { describeEntry, formatStatement } from '../../diary/texts';
 import { useDiary, useIsEntryWaiting } from '../../hooks/useDiary';
 import type { RootScreenProps } from '../../navigation/types';
 import { DIARY_COMMAND_TYPES } from '../../offline/outbox/commands';
+import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
 import { spacing } from '../../theme';
 
 export function DiaryEntryScreen({ navigation, route: { params } }: RootScreenProps<'DiaryEntry'>) {
   const { t } = useTranslation();
+  const getDroppedItemSpeech = useDroppedItemSpeech(DIARY_COMMAND_TYPES);
   const { items, error, refresh, isFetching } = useDiary();
   const entry = items?.find(({ id, jobId }) =>
     'entryId' in params ? id === params.entryId : jobId === params.jobId,
@@ -50,7 +52,7 @@ export function DiaryEntryScreen({ navigation, route: { params } }: RootScreenPr
     <Screen
       title={t('diary.title')}
       onBack={navigation.goBack}
-      getSpeech={getSpeech}
+      getSpeech={() => [...getDroppedItemSpeech(), ...getSpeech()]}
       onRefresh={refresh}
       footer={entry && <EntryActions entry={entry} />}
     >

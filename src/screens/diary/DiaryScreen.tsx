@@ -9,9 +9,11 @@ import { getTotalDue } from '../../diary/totals';
 import { useDiary } from '../../hooks/useDiary';
 import type { RootScreenProps } from '../../navigation/types';
 import { DIARY_COMMAND_TYPES } from '../../offline/outbox/commands';
+import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
 
 export function DiaryScreen({ navigation }: RootScreenProps<'Diary'>) {
   const { t } = useTranslation();
+  const getDroppedItemSpeech = useDroppedItemSpeech(DIARY_COMMAND_TYPES);
   const diary = useDiary();
   const entries = diary.items ?? [];
 
@@ -29,7 +31,7 @@ export function DiaryScreen({ navigation }: RootScreenProps<'Diary'>) {
     <Screen
       title={t('diary.title')}
       onBack={navigation.goBack}
-      getSpeech={getSpeech}
+      getSpeech={() => [...getDroppedItemSpeech(), ...getSpeech()]}
       scroll={false}
       footer={
         <Button

@@ -18,9 +18,12 @@ import { useSearchRadius } from '../../hooks/useSearchRadius';
 import { usePrefetchWageGuides } from '../../hooks/useWageGuide';
 import { describeJob } from '../../speech/jobSpeech';
 import { describeList } from '../../speech/listSpeech';
+import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
 
 /** At the default font scale. Below it the chips wrap, so they scroll away with the list. */
 const MIN_WIDTH_FOR_PINNED_FILTERS = 340;
+
+const COMMAND_TYPES = ['apply'] as const;
 
 export function JobsScreen() {
   const { radius, saveRadius } = useSearchRadius();
@@ -42,6 +45,7 @@ interface NearbyJobsProps {
 
 function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
   const { t } = useTranslation();
+  const getDroppedItemSpeech = useDroppedItemSpeech(COMMAND_TYPES);
   const { language } = useLanguage();
   const { width, fontScale } = useWindowDimensions();
   const locality = useProfile().data?.locality ?? t('jobs.yourHome');
@@ -75,7 +79,7 @@ function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
   return (
     <Screen
       scroll={false}
-      getSpeech={getSpeech}
+      getSpeech={() => [...getDroppedItemSpeech(), ...getSpeech()]}
       headerLeft={<LocalityButton locality={locality} jobCount={jobCount} />}
       headerRight={<NotificationBell />}
       subheader={areFiltersPinned && filterBar}
@@ -91,7 +95,7 @@ function NearbyJobs({ filters, onChangeFilters }: NearbyJobsProps) {
         header={
           <>
             {!areFiltersPinned && filterBar}
-            <DroppedItems types={['apply']} />
+            <DroppedItems types={COMMAND_TYPES} />
           </>
         }
         empty={<NoJobsState filters={filters} onChange={onChangeFilters} />}

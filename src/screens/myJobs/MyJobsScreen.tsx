@@ -12,7 +12,10 @@ import { useInvitations, usePendingInvitationCount } from '../../hooks/useInvita
 import type { TabParamList } from '../../navigation/types';
 import { describeList } from '../../speech/listSpeech';
 import { describeApplication, describeInvitation } from '../../speech/progressSpeech';
+import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
 import { sortActiveHiresFirst } from '../../utils/jobProgress';
+
+const COMMAND_TYPES = { applied: ['apply', 'withdraw'], invitations: ['reply'] } as const;
 
 export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'MyJobs'>) {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
   const invitations = useInvitations();
   const pendingCount = usePendingInvitationCount();
   const segment = route.params?.segment ?? 'applied';
+  const getDroppedItemSpeech = useDroppedItemSpeech(COMMAND_TYPES[segment]);
 
   const emptyKey = segment === 'applied' ? 'noApplications' : 'noInvitations';
   const emptyTitle = t(`myJobs.${emptyKey}.title`);
@@ -51,7 +55,7 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
     <Screen
       scroll={false}
       title={t('myJobs.title')}
-      getSpeech={getSpeech}
+      getSpeech={() => [...getDroppedItemSpeech(), ...getSpeech()]}
       subheader={
         <SegmentedControl
           options={[
@@ -68,7 +72,7 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
           list={applications}
           getItemId={(application) => application.jobId}
           renderItem={({ item }) => <ApplicationCard application={item} />}
-          header={<DroppedItems types={['apply', 'withdraw']} />}
+          header={<DroppedItems types={COMMAND_TYPES.applied} />}
           empty={emptyState}
         />
       )}
@@ -77,7 +81,7 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
           list={invitations}
           getItemId={(invitation) => invitation.id}
           renderItem={({ item }) => <InvitationCard invitation={item} />}
-          header={<DroppedItems types={['reply']} />}
+          header={<DroppedItems types={COMMAND_TYPES.invitations} />}
           empty={emptyState}
         />
       )}

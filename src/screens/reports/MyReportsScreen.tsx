@@ -9,9 +9,13 @@ import { useReports } from '../../hooks/useReports';
 import type { RootScreenProps } from '../../navigation/types';
 import { quoteEmployerText } from '../../speech/jobSpeech';
 import { describeList } from '../../speech/listSpeech';
+import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
+
+const COMMAND_TYPES = ['report'] as const;
 
 export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
   const { t } = useTranslation();
+  const getDroppedItemSpeech = useDroppedItemSpeech(COMMAND_TYPES);
   const { language } = useLanguage();
   const reports = useReports();
   const emptyTitle = t('reports.list.emptyTitle');
@@ -21,10 +25,10 @@ export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
     describeList(reports, language, {
       intro: t('reports.list.intro'),
       empty: [emptyTitle, emptyMessage],
-      describeItem: ({ id, targetName, reason, status }) => [
+      describeItem: ({ id, targetName, reason, status, isWaiting }) => [
         quoteEmployerText(targetName, id),
         { id, text: t(`reports.reasons.${reason}`) },
-        { id, text: t(`reports.outcome.${status}`) },
+        { id, text: t(isWaiting ? 'offline.queued' : `reports.outcome.${status}`) },
       ],
     });
 
@@ -32,14 +36,14 @@ export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
     <Screen
       scroll={false}
       title={t('reports.list.title')}
-      getSpeech={getSpeech}
+      getSpeech={() => [...getDroppedItemSpeech(), ...getSpeech()]}
       onBack={navigation.goBack}
     >
       <PagedListView
         list={reports}
         getItemId={(report) => report.id}
         renderItem={({ item }) => <ReportCard report={item} />}
-        header={<DroppedItems types={['report']} />}
+        header={<DroppedItems types={COMMAND_TYPES} />}
         empty={<FindJobsState icon="flag" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Command } from './commands';
+import type { Command, CommandType } from './commands';
 import type { StoredItem } from './OutboxStore';
 
 interface DropDescription {
@@ -9,6 +9,13 @@ interface DropDescription {
   /** The job or the person that the command was about. */
   subject?: string;
   cause: string;
+}
+
+export function filterDroppedItems(
+  items: readonly StoredItem[],
+  types: readonly CommandType[],
+): StoredItem[] {
+  return items.filter(({ command, dropCause }) => dropCause && types.includes(command.type));
 }
 
 function describeCommand(command: Command, t: TFunction): Omit<DropDescription, 'cause'> {
