@@ -19,6 +19,14 @@ export function mapItems<Item>(
   return { ...data, pages };
 }
 
+export function filterItems<Item>(
+  data: PagedData<Item>,
+  predicate: (item: Item) => boolean,
+): PagedData<Item> {
+  const pages = data.pages.map((page) => ({ ...page, items: page.items.filter(predicate) }));
+  return { ...data, pages };
+}
+
 /** Replaces the item that has the same ID, or inserts `item` at the start of the first page. */
 export function upsertItem<Item extends { id: string }>(
   data: PagedData<Item> | undefined,

@@ -1,9 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { unwrap } from '../api/client';
+import { filterItems, type PagedData } from '../api/pages';
+import { JOB_LISTS_QUERY_KEY } from '../api/queryKeys';
 import { invalidateResources } from '../api/resources';
-import type { Block } from '../api/types';
+import type { Block, Job } from '../api/types';
 import { useApi } from '../contexts/ApiContext';
+import { patchQueries } from '../offline/queryClient';
 import { createPagedQuery, usePagedList, type PagedList } from './usePagedList';
 
 const AFFECTED_RESOURCES = ['blocks', 'jobs', 'invitations', 'applications'];
@@ -23,7 +26,13 @@ export function useBlockEmployer() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => api.PUT('/blocks/{id}', { params: { path: { id } } }),
-    onSuccess: () => void invalidateResources(queryClient, AFFECTED_RESOURCES),
+    onSuccess(_response, employerId) {
+      // A list that is not refetched is still shown offline.
+      patchQueries<PagedData<Job>>(queryClient, JOB_LISTS_QUERY_KEY, (data) =>
+        filterItems(data, (job) => job.employerId !== employerId),
+      );
+      void invalidateResources(queryClient, AFFECTED_RESOURCES);
+    },
   });
 }
 
