@@ -1,10 +1,11 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { getErrorKey, isRetryable } from '../api/errors';
+import { isRetryable } from '../api/errors';
 import { Toast, type ToastContent } from '../components/common/Toast';
 import { ToastOverlay } from '../components/common/ToastOverlay';
 import { i18n } from '../locales';
+import { describeError } from '../utils/errorText';
 
 const DURATION_MS = 5_000;
 const DURATION_WITH_ACTION_MS = 10_000;
@@ -40,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       showErrorToast: (error, onRetry) =>
         setContent({
           tone: 'error',
-          message: i18n.t(`errors.${getErrorKey(error)}`),
+          message: describeError(error, i18n.t),
           action:
             onRetry && isRetryable(error)
               ? { label: i18n.t('common.retry'), onPress: onRetry }

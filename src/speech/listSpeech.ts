@@ -1,6 +1,6 @@
-import { getErrorKey } from '../api/errors';
 import type { Language } from '../api/types';
 import { i18n } from '../locales';
+import { describeMissingData } from '../utils/errorText';
 import type { SpeechItem } from './ReadAloudPlayer';
 
 interface ListScript<Item> {
@@ -20,7 +20,7 @@ export function describeList<Item>(
   { intro, empty, describeItem, startIndex }: ListScript<Item>,
 ): SpeechItem[] {
   const t = i18n.getFixedT(language);
-  if (!items) return [{ text: error ? t(`errors.${getErrorKey(error)}`) : t('common.loading') }];
+  if (!items) return [{ text: describeMissingData(error, t) }];
   if (items.length === 0) return empty.map((text) => ({ text }));
   return [{ text: intro }, ...items.slice(startIndex).flatMap(describeItem)];
 }

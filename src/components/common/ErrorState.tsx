@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorKey, isRetryable } from '../../api/errors';
+import { describeError } from '../../utils/errorText';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -11,15 +12,14 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
-  const errorKey = getErrorKey(error);
-  const isOffline = errorKey === 'offline';
+  const isOffline = getErrorKey(error) === 'offline';
   const canRetry = onRetry !== undefined && isRetryable(error);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline' : 'alert'}
       tone={isOffline ? 'info' : 'error'}
       title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
-      message={t(`errors.${errorKey}`)}
+      message={describeError(error, t)}
       action={
         canRetry
           ? { label: t('common.retry'), icon: 'refresh', onPress: () => void onRetry() }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKey, isRetryable } from '../../api/errors';
+import { isRetryable } from '../../api/errors';
 import type { Locality } from '../../api/types';
 import type { useLocalitySearch } from '../../hooks/useLocalitySearch';
+import { describeError } from '../../utils/errorText';
 import { Button, ListGroup, ListRow, Notice } from '../common';
 
 interface LocalityResultsProps {
@@ -29,7 +30,7 @@ export function LocalityResults({ search, onChoose }: LocalityResultsProps) {
     );
     return (
       <Notice tone="error" action={isRetryable(error) && retryButton}>
-        {t(`errors.${getErrorKey(error)}`)}
+        {describeError(error, t)}
       </Notice>
     );
   }

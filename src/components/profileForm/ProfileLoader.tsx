@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKey } from '../../api/errors';
 import type { Profile } from '../../api/types';
 import { useProfile } from '../../hooks/useProfile';
+import { describeMissingData } from '../../utils/errorText';
 import { ErrorState, Screen, SkeletonCards } from '../common';
 
 interface ProfileLoaderProps {
@@ -19,7 +19,7 @@ export function ProfileLoader({ title, children }: ProfileLoaderProps) {
   const { data: profile, error, refetch } = useProfile();
   if (profile) return children(profile);
 
-  const status = error ? t(`errors.${getErrorKey(error)}`) : t('common.loading');
+  const status = describeMissingData(error, t);
   return (
     <Screen
       title={title}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKey } from '../../api/errors';
 import type { Employer } from '../../api/types';
 import { useToast } from '../../contexts/ToastContext';
 import { useBlockEmployer } from '../../hooks/useBlocks';
+import { describeError } from '../../utils/errorText';
 import { ConfirmSheet, Notice } from '../common';
 
 interface BlockSheetProps {
@@ -36,7 +36,7 @@ export function BlockSheet({ employer, onClose, onBlocked }: BlockSheetProps) {
       onClose={onClose}
     >
       {/* The sheet would cover a toast. */}
-      {error && <Notice tone="error">{t(`errors.${getErrorKey(error)}`)}</Notice>}
+      {error && <Notice tone="error">{describeError(error, t)}</Notice>}
     </ConfirmSheet>
   );
 }

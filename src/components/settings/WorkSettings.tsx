@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKey } from '../../api/errors';
 import type { Settings } from '../../api/types';
 import { useToast } from '../../contexts/ToastContext';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import { describeError } from '../../utils/errorText';
 import { ListGroup, ListRow, SkeletonCards, SwitchRow } from '../common';
 
 export function WorkSettings() {
@@ -29,7 +29,7 @@ export function WorkSettings() {
         <ListRow
           icon="refresh"
           label={t('common.retry')}
-          description={t(`errors.${getErrorKey(error)}`)}
+          description={describeError(error, t)}
           onPress={() => void refetch()}
         />
       )}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKey } from '../../api/errors';
 import { useContactLinks } from '../../hooks/useContactLinks';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
+import { describeError } from '../../utils/errorText';
 import { formatPhone } from '../../utils/phone';
 import { IconTile, ListGroup, ListRow, SkeletonCards } from '../common';
 
@@ -19,7 +19,7 @@ export function SupportContact() {
         <ListRow
           icon="refresh"
           label={t('suspension.contact.reload')}
-          description={t(`errors.${getErrorKey(error)}`)}
+          description={describeError(error, t)}
           onPress={() => void refetch()}
         />
       </ListGroup>

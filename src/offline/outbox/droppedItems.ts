@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { describeErrorKey } from '../../utils/errorText';
 import type { Command, CommandType } from './commands';
 import type { StoredItem } from './OutboxStore';
 
@@ -32,7 +33,6 @@ function describeCommand(command: Command, t: TFunction): Omit<DropDescription, 
 }
 
 export function describeDrop({ command, dropCause }: StoredItem, t: TFunction): DropDescription {
-  // A newer server can send a code that this version has no text for.
-  const cause = t([`errors.${dropCause ?? 'unknown'}`, 'errors.unknown']);
+  const cause = describeErrorKey(dropCause ?? 'unknown', t);
   return { ...describeCommand(command, t), cause };
 }

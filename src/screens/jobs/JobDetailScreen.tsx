@@ -9,6 +9,7 @@ import { JobDetail } from '../../components/jobDetail/JobDetail';
 import { FindJobsState } from '../../components/jobs/FindJobsState';
 import { useJob } from '../../hooks/useJob';
 import type { RootScreenProps } from '../../navigation/types';
+import { describeMissingData } from '../../utils/errorText';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
     );
   }
 
-  const spokenText = error ? t(`errors.${getErrorKey(error)}`) : t('common.loading');
+  const spokenText = describeMissingData(error, t);
   return (
     <Screen getSpeech={() => [{ text: spokenText }]} onBack={navigation.goBack}>
       {error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonCards count={3} />}

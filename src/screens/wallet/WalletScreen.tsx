@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorKey } from '../../api/errors';
 import {
   Notice,
   PagedListView,
@@ -16,6 +15,7 @@ import { TransactionRow } from '../../components/wallet/TransactionRow';
 import { useWallet } from '../../hooks/useWallet';
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
 import { radius, sizes, spacing } from '../../theme';
+import { describeMissingData } from '../../utils/errorText';
 
 const BALANCE_SKELETON_HEIGHT = sizes.tile.xl + spacing.xl * 2;
 
@@ -25,9 +25,7 @@ export function WalletScreen() {
 
   function getSpeech(): SpeechItem[] {
     if (!summary) {
-      const status = transactions.error
-        ? t(`errors.${getErrorKey(transactions.error)}`)
-        : t('common.loading');
+      const status = describeMissingData(transactions.error, t);
       return [{ text: t('wallet.title') }, { text: status }];
     }
     const spellRupees = (count: number) => t('common.spokenRupees', { count });
