@@ -1,4 +1,4 @@
-import { extractDigits, normalizeDigits } from '../../src/utils/digits';
+import { extractDigits, normalizeDigits, parseWholeNumber } from '../../src/utils/digits';
 
 test.each([
   ['Devanagari', '०१२३४५६७८९'],
@@ -16,4 +16,17 @@ test('normalizeDigits keeps other characters', () => {
 
 test('extractDigits drops everything but digits and keeps leading zeros', () => {
   expect(extractDigits(' ०12-345 ')).toBe('012345');
+});
+
+test.each([
+  ['850', 850],
+  ['₹1,200', 1200],
+  [' ८५० ', 850],
+  ['0', 0],
+  ['', NaN],
+  ['8.5', NaN],
+  ['-5', NaN],
+  ['1e3', NaN],
+])('parseWholeNumber reads "%s" as %d', (text, expected) => {
+  expect(parseWholeNumber(text)).toBe(expected);
 });

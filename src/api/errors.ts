@@ -53,3 +53,8 @@ export function isRetryable(error: unknown): boolean {
   if (!(error instanceof ApiError) || error.status === undefined) return true;
   return error.status === 408 || error.status >= 500;
 }
+
+/** Returns the wait that a rate_limited error asks for, or undefined for any other error. */
+export function getRetryAfterSeconds(error: unknown): number | undefined {
+  return error instanceof ApiError ? error.retryAfterSeconds : undefined;
+}

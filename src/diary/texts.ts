@@ -10,7 +10,7 @@ export function getEntryTitle(entry: DiaryEntry, t: TFunction): string {
   return entry.title || t('diary.untitled', { trade: t(`trades.${entry.trade}`) });
 }
 
-export function formatDue(due: number, t: TFunction): string {
+function formatDue(due: number, t: TFunction): string {
   if (due === 0) return t('diary.due.none');
   const amount = formatRupees(Math.abs(due));
   return t(due > 0 ? 'diary.due.amount' : 'diary.due.advance', { amount });
@@ -19,12 +19,12 @@ export function formatDue(due: number, t: TFunction): string {
 /** Speaks the entry from its fields, because its title can be in any language. */
 export function describeEntry(entry: DiaryEntry, t: TFunction): string {
   const { earned, received, due } = getTotals([entry]);
-  const speakRupees = (count: number) => t('common.spokenRupees', { count });
+  const describeAmount = (count: number) => t('common.spokenRupees', { count });
   return t(due < 0 ? 'diary.speech.entryInAdvance' : 'diary.speech.entry', {
     trade: t(`trades.${entry.trade}`),
-    earned: speakRupees(earned),
-    received: speakRupees(received),
-    balance: speakRupees(Math.abs(due)),
+    earned: describeAmount(earned),
+    received: describeAmount(received),
+    balance: describeAmount(Math.abs(due)),
   });
 }
 

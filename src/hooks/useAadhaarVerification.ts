@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, getErrorKey } from '../api/errors';
+import { getErrorKey, getRetryAfterSeconds } from '../api/errors';
 import { useToast } from '../contexts/ToastContext';
 import { useAadhaarRequests } from './useAadhaarRequests';
 import { useCountdown } from './useCountdown';
@@ -44,8 +44,10 @@ export function useAadhaarVerification() {
   }
 
   function showLockedStep(error?: unknown) {
-    const serverWait = error instanceof ApiError ? error.retryAfterSeconds : undefined;
-    setStep({ name: 'locked', retryAfterSeconds: serverWait ?? ATTEMPT_WINDOW_SECONDS });
+    setStep({
+      name: 'locked',
+      retryAfterSeconds: getRetryAfterSeconds(error) ?? ATTEMPT_WINDOW_SECONDS,
+    });
   }
 
   function handleSendError(error: unknown) {

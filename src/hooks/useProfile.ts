@@ -5,7 +5,6 @@ import { invalidateResources } from '../api/resources';
 import type { Profile, ProfileInput } from '../api/types';
 import { useApi } from '../contexts/ApiContext';
 import { useSession } from '../contexts/SessionContext';
-import { maskAadhaarNumbers } from '../utils/aadhaar';
 
 export const PROFILE_QUERY_KEY = ['profile'] as const;
 
@@ -20,22 +19,13 @@ export function useProfile() {
   });
 }
 
-function maskProfile(input: ProfileInput): ProfileInput {
-  return {
-    ...input,
-    name: maskAadhaarNumbers(input.name),
-    locality: maskAadhaarNumbers(input.locality),
-    tradeOther: input.tradeOther && maskAadhaarNumbers(input.tradeOther),
-  };
-}
-
 export function useSaveProfile() {
   const api = useApi();
   const queryClient = useQueryClient();
   const { markProfileSaved } = useSession();
 
   return useMutation({
-    mutationFn: (input: ProfileInput) => unwrap(api.POST('/profile', { body: maskProfile(input) })),
+    mutationFn: (input: ProfileInput) => unwrap(api.POST('/profile', { body: input })),
     async onSuccess(profile) {
       const previous = queryClient.getQueryData<Profile>(PROFILE_QUERY_KEY);
       await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });

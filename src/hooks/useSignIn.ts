@@ -1,18 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { unwrap } from '../api/client';
-import { ApiError } from '../api/errors';
+import { getRetryAfterSeconds } from '../api/errors';
 import { useApi } from '../contexts/ApiContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useSession } from '../contexts/SessionContext';
 
 /** The server refuses a resend for this long while the last code is unused. */
 const RESEND_INTERVAL_SECONDS = 30;
-
-/** Returns the wait that a rate_limited error asks for, or undefined for any other error. */
-export function getRetryAfterSeconds(error: unknown): number | undefined {
-  return error instanceof ApiError ? error.retryAfterSeconds : undefined;
-}
 
 /** Sends a code to a phone. It also succeeds when a code was sent moments ago and is still valid. */
 export function useRequestSignInCode() {

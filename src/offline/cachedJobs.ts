@@ -7,10 +7,10 @@ import {
   JOB_LISTS_QUERY_KEY,
 } from '../api/queryKeys';
 import type { Job, Trade } from '../api/types';
+import type { SearchRadius } from '../utils/searchRadius';
 
 export interface JobFilters {
-  /** Kilometres. */
-  radius: 5 | 10 | 25 | 50;
+  radius: SearchRadius;
   trade?: Trade;
   minWage?: number;
 }

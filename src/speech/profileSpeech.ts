@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { parseWholeNumber, type ProfileFormValues } from '../utils/profileForm';
+import { parseWholeNumber } from '../utils/digits';
+import { type ProfileFormValues } from '../utils/profileForm';
 import { TRADES } from '../utils/trades';
 import type { SpeechItem } from './ReadAloudPlayer';
 

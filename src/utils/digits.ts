@@ -20,3 +20,9 @@ export function normalizeDigits(text: string): string {
 export function extractDigits(text: string): string {
   return normalizeDigits(text).replace(/[^0-9]/g, '');
 }
+
+/** Parses digits of any script with optional grouping. Returns NaN for any other text. */
+export function parseWholeNumber(text: string): number {
+  const digits = normalizeDigits(text).replace(/[\s,₹]/g, '');
+  return /^[0-9]+$/.test(digits) ? Number(digits) : NaN;
+}

@@ -1,7 +1,7 @@
 import type { Profile, ProfileInput, Trade } from '../api/types';
 import type { Position } from '../services/types';
 import { maskAadhaarNumbers } from './aadhaar';
-import { normalizeDigits } from './digits';
+import { parseWholeNumber } from './digits';
 
 export const MAX_LENGTHS = { name: 80, tradeOther: 60, locality: 100, referralCode: 200 } as const;
 export const EXPERIENCE_RANGE = { min: 0, max: 60 } as const;
@@ -29,12 +29,6 @@ export const NEW_PROFILE_VALUES: ProfileFormValues = {
   locality: '',
   referralCode: '',
 };
-
-/** Parses digits of any script with optional grouping. Returns NaN for any other text. */
-export function parseWholeNumber(text: string): number {
-  const digits = normalizeDigits(text).replace(/[\s,₹]/g, '');
-  return /^[0-9]+$/.test(digits) ? Number(digits) : NaN;
-}
 
 /** Whether position is inside the bounding box that the server accepts. */
 export function isInIndia({ lat, lng }: Position): boolean {
@@ -68,7 +62,7 @@ export function toProfileFormValues(profile: Profile): ProfileFormValues {
   };
 }
 
-/** Converts values that have passed validation. */
+/** Converts values that have passed validation, and masks Aadhaar numbers in them. */
 export function toProfileInput(values: ProfileFormValues): ProfileInput {
   const { trade, position, ...text } = maskProfileValues(values);
   if (!trade || !position) throw new Error('toProfileInput requires trade and position');

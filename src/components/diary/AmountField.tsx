@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { parseWholeNumber } from '../../utils/profileForm';
+import { parseWholeNumber } from '../../utils/digits';
 import { formatRupees } from '../../utils/rupees';
 import { TextField } from '../common';
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRetryAfterSeconds } from '../../api/errors';
 import { useToast } from '../../contexts/ToastContext';
 import { useCountdown } from '../../hooks/useCountdown';
-import { getRetryAfterSeconds, useRequestSignInCode } from '../../hooks/useSignIn';
+import { useRequestSignInCode } from '../../hooks/useSignIn';
 import { sizes } from '../../theme';
 import { formatCountdown } from '../../utils/dates';
 import { Button, Text } from '../common';

@@ -12,7 +12,8 @@ import {
   sizes,
   spacing,
 } from '../../theme';
-import { parseWholeNumber, type ProfileFormValues } from '../../utils/profileForm';
+import { parseWholeNumber } from '../../utils/digits';
+import { type ProfileFormValues } from '../../utils/profileForm';
 import { Card, Chip, FieldError, IconButton, IconTile, Text, type IconName } from '../common';
 
 interface NumberFieldProps {

@@ -1,4 +1,4 @@
-import { ApiError, StorageError } from '../../api/errors';
+import { ApiError, getRetryAfterSeconds, StorageError } from '../../api/errors';
 import { getSubject, maskCommand, type Command } from './commands';
 import type { OutboxStore, StoredItem } from './OutboxStore';
 
@@ -176,7 +176,7 @@ export class Outbox {
   private scheduleRetry({ id, command }: OutboxItem, error: unknown): void {
     const { clock, getRetryDelay } = this.dependencies;
     const failureCount = (this.retries.get(id)?.failureCount ?? 0) + 1;
-    const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+    const retryAfterMs = (getRetryAfterSeconds(error) ?? 0) * 1000;
     const cancelTimer = clock.schedule(
       () => {
         this.retries.set(id, { failureCount, isRateLimited: false, cancelTimer: null });

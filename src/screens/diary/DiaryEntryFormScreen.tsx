@@ -11,7 +11,8 @@ import { useDiary } from '../../hooks/useDiary';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useProfile } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/types';
-import { parseWholeNumber, WAGE_RANGE } from '../../utils/profileForm';
+import { parseWholeNumber } from '../../utils/digits';
+import { WAGE_RANGE } from '../../utils/profileForm';
 
 const MAX_NAME_LENGTH = 80;
 const NAME_FIELDS = [

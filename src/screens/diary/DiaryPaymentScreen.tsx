@@ -13,7 +13,7 @@ import { useDiary } from '../../hooks/useDiary';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { getIndiaDate } from '../../utils/dates';
-import { parseWholeNumber } from '../../utils/profileForm';
+import { parseWholeNumber } from '../../utils/digits';
 import { formatRupees } from '../../utils/rupees';
 
 const PAYMENT_KINDS: readonly PaymentKind[] = ['payment', 'advance'];

@@ -2,6 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRetryAfterSeconds } from '../../api/errors';
 import {
   Button,
   Card,
@@ -17,7 +18,7 @@ import { PrivacyLink } from '../../components/onboarding/PrivacyLink';
 import { RateLimitNotice } from '../../components/onboarding/RateLimitNotice';
 import { useInviteCode } from '../../contexts/InviteCodeContext';
 import { useToast } from '../../contexts/ToastContext';
-import { getRetryAfterSeconds, useRequestSignInCode } from '../../hooks/useSignIn';
+import { useRequestSignInCode } from '../../hooks/useSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { parsePhone } from '../../utils/phone';

@@ -12,7 +12,9 @@ import {
 import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { InviteCard } from '../../components/wallet/InviteCard';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
+import { useLanguage } from '../../contexts/LanguageContext';
 import { useWallet } from '../../hooks/useWallet';
+import { describeRupees } from '../../speech/jobSpeech';
 import type { SpeechItem } from '../../speech/ReadAloudPlayer';
 import { radius, sizes, spacing } from '../../theme';
 import { describeMissingData } from '../../utils/errorText';
@@ -21,6 +23,7 @@ const BALANCE_SKELETON_HEIGHT = sizes.tile.xl + spacing.xl * 2;
 
 export function WalletScreen() {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { summary, transactions } = useWallet();
 
   function getSpeech(): SpeechItem[] {
@@ -28,15 +31,17 @@ export function WalletScreen() {
       const status = describeMissingData(transactions.error, t);
       return [{ text: t('wallet.title') }, { text: status }];
     }
-    const spellRupees = (count: number) => t('common.spokenRupees', { count });
     return [
-      { id: 'balance', text: t('wallet.speech.balance', { amount: spellRupees(summary.balance) }) },
+      {
+        id: 'balance',
+        text: t('wallet.speech.balance', { amount: describeRupees(summary.balance, language) }),
+      },
       { id: 'balance', text: t('wallet.notCash') },
       { id: 'invite', text: t('wallet.invite.joined', { count: summary.referralCount }) },
       { id: 'invite', text: t('wallet.speech.invite') },
       ...(transactions.items ?? []).map(({ id, type, amount }) => ({
         id,
-        text: `${t(`wallet.types.${type}`)}, ${spellRupees(amount)}`,
+        text: `${t(`wallet.types.${type}`)}, ${describeRupees(amount, language)}`,
       })),
     ];
   }
