@@ -47,8 +47,10 @@ func (push PendingPush) IsStale(now time.Time) bool {
 	switch push.Type {
 	case NotificationJobAlert:
 		return push.JobStatus != JobStatusOpen || age > maxJobAlertAge || !IsJobAlertTime(now)
-	case NotificationInvitation:
+	case NotificationInvitation, NotificationShortlisted:
 		return push.JobStatus != JobStatusOpen
+	case NotificationHired:
+		return push.JobStatus == JobStatusClosed
 	default:
 		return false
 	}

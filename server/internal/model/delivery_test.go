@@ -32,6 +32,8 @@ func TestPendingPushIsStale(t *testing.T) {
 		"hire at night":            {model.Notification{Type: "hired", CreatedAt: night}, "filled", night, false},
 		"hire after 13 hours":      {model.Notification{Type: "hired", CreatedAt: night}, "open", night.Add(13 * time.Hour), true},
 		"hire that was read":       {model.Notification{Type: "hired", CreatedAt: night, ReadAt: &night}, "open", night, true},
+		"hire, closed job":         {model.Notification{Type: "hired", CreatedAt: night}, "closed", night, true},
+		"shortlisting, filled job": {model.Notification{Type: "shortlisted", CreatedAt: night}, "filled", night, true},
 		"invitation":               {model.Notification{Type: "invitation", CreatedAt: night}, "open", night, false},
 		"invitation, closed job":   {model.Notification{Type: "invitation", CreatedAt: night}, "closed", night, true},
 		"alert":                    {model.Notification{Type: "job_alert", CreatedAt: evening}, "open", evening, false},
