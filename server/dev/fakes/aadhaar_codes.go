@@ -2,7 +2,6 @@ package fakes
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"net/http"
 
@@ -34,8 +33,7 @@ func (p *AadhaarProvider) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 		http.Error(w, err.Error(), http.StatusNotFound)
 		return
 	}
-	w.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(w).Encode(map[string]string{"code": code})
+	writeJSON(w, map[string]string{"code": code})
 }
 
 func (p *AadhaarProvider) findReference(ctx context.Context, typedPhone string) (string, error) {

@@ -2,7 +2,6 @@ package fakes
 
 import (
 	"context"
-	"encoding/json"
 	"log/slog"
 	"net/http"
 	"sync"
@@ -52,6 +51,5 @@ func (sender *PushSender) ListMessages(token string) []notify.PushPayload {
 
 // ServeHTTP answers GET /dev/push?token= with {items}.
 func (sender *PushSender) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	writer.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(writer).Encode(map[string]any{"items": sender.ListMessages(request.URL.Query().Get("token"))})
+	writeJSON(writer, map[string]any{"items": sender.ListMessages(request.URL.Query().Get("token"))})
 }

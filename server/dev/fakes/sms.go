@@ -2,7 +2,6 @@ package fakes
 
 import (
 	"context"
-	"encoding/json"
 	"log/slog"
 	"net/http"
 	"sync"
@@ -68,6 +67,5 @@ func (g *SMSGateway) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 		http.Error(w, "no code was sent to this phone", http.StatusNotFound)
 		return
 	}
-	w.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(w).Encode(map[string]string{"code": message.Code})
+	writeJSON(w, map[string]string{"code": message.Code})
 }

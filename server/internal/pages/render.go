@@ -49,10 +49,7 @@ func (p *Pages) renderPage(w http.ResponseWriter, r *http.Request, status int, p
 	header := w.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
 	header.Set("Content-Security-Policy", contentSecurityPolicy)
-	header.Set("X-Content-Type-Options", "nosniff")
 	header.Set("Referrer-Policy", "no-referrer")
-	// Phones are shared, and the deletion pages show a phone number.
-	header.Set("Cache-Control", "no-store")
 	w.WriteHeader(status)
 	_, _ = body.WriteTo(w)
 }
