@@ -94,12 +94,29 @@ test.each([
   },
 );
 
-test('eraseAccountData leaves nothing of the user', async () => {
+test('deleteAccount leaves nothing of the user', async () => {
   const { device, app } = await launchWithQueuedApplication();
-  await runAction(() => app.current.eraseAccountData());
+  device.api.handle(APPLY_ROUTE, () => respondWithError('internal', 500));
+  await device.setOnline(true);
+  await runAction(() => app.current.deleteAccount());
   await advanceTime(5_000);
   expect(device.storedSession).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
+});
+
+test('a deletion whose response was lost erases the outbox when the session expires', async () => {
+  const { device, app } = await launchWithQueuedApplication();
+  await runAction(() => app.current.deleteAccount().catch(() => undefined));
+  device.api.handle(APPLY_ROUTE, () => respondWithError('session_expired', 401));
+  await device.setOnline(true);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
+});
+
+test('a failed deletion keeps the session and the unsent item', async () => {
+  const { app } = await launchWithQueuedApplication();
+  await runAction(() => app.current.deleteAccount().catch(() => undefined));
+  expect(app.current.session).toEqual(SESSION_A);
+  expect(await listKeyRoots()).toContain('outbox');
 });
 
 test('session_expired signs out and keeps the unsent item', async () => {

@@ -9,8 +9,8 @@ export interface SessionState {
   signIn(session: Session): Promise<void>;
   /** Works offline and keeps unsent outbox items. Rejects with a StorageError if it failed. */
   signOut(): Promise<void>;
-  /** Signs out after the account was deleted, and also erases the user's outbox. */
-  eraseAccountData(): Promise<void>;
+  /** Deletes the account on the server, signs out, and also erases the user's outbox. */
+  deleteAccount(): Promise<void>;
   markProfileSaved(): Promise<void>;
   /** Asks the server whether the session is usable, and clears `isSuspended` if it is. */
   checkSession(): Promise<void>;

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { StorageError, type ApiError } from '../api/errors';
 import { ApiContext } from '../contexts/ApiContext';
@@ -24,10 +24,16 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
   const { showErrorToast } = useToast();
   const [session, setSession] = useState(initialSession);
   const [isSuspended, setIsSuspended] = useState(false);
+  /** Set from the deletion request on. If its response is lost, session_expired is the only sign. */
+  const deletingUserIdRef = useRef<string>(null);
 
   /** Ends a session that the server no longer accepts, so a failure to clear it is harmless. */
   const discardSession = useCallback(async () => {
-    await sessionStorage.clear().catch(() => undefined);
+    const deletedUserId = deletingUserIdRef.current;
+    await Promise.allSettled([
+      sessionStorage.clear(),
+      deletedUserId && removeKeysWithPrefix(getOutboxKeyPrefix(deletedUserId)),
+    ]);
     setSession(null);
   }, [sessionStorage]);
 
@@ -52,6 +58,7 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
         isSuspended: session !== null && isSuspended,
         async signIn(newSession) {
           await writeSession(sessionStorage, newSession);
+          deletingUserIdRef.current = null;
           setIsSuspended(false);
           setSession(newSession);
         },
@@ -63,10 +70,12 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
           scope.api.POST('/auth/sign-out').catch(() => undefined);
           setSession(null);
         },
-        async eraseAccountData() {
+        async deleteAccount() {
           if (!session) return;
+          deletingUserIdRef.current = session.userId;
+          await scope.api.DELETE('/account');
           scope.outbox?.stop();
-          await removeKeysWithPrefix(getOutboxKeyPrefix(session.userId)).finally(discardSession);
+          await discardSession();
         },
         async markProfileSaved() {
           if (!session || session.hasProfile) return;
