@@ -24,6 +24,9 @@ const appearances: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   job_alert: { icon: 'briefcase', tone: 'orange' },
 };
 
+/** A newer server can send a type that this version does not know. */
+const UNKNOWN_TYPE_APPEARANCE = { icon: 'notifications', tone: 'info' } as const;
+
 interface NotificationCardProps {
   notification: Notification;
   isNew: boolean;
@@ -45,7 +48,7 @@ export const NotificationCard = memo(function NotificationCard({
     return `${job.title}\n${job.employerName} · ${wage}`;
   }
   const details = formatDetails();
-  const { icon, tone } = appearances[type];
+  const { icon, tone } = appearances[type] ?? UNKNOWN_TYPE_APPEARANCE;
 
   return (
     <Card
@@ -64,7 +67,7 @@ export const NotificationCard = memo(function NotificationCard({
         <IconTile icon={icon} tone={tone} />
       )}
       <View style={styles.lines}>
-        <Text variant="label">{t(`notifications.types.${type}`)}</Text>
+        <Text variant="label">{t([`notifications.types.${type}`, 'notifications.title'])}</Text>
         {details && (
           <Text variant="small" tone="secondary">
             {details}

@@ -43,7 +43,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
       intro: t('notifications.title'),
       empty: [emptyTitle, emptyMessage],
       describeItem: ({ id, type, job, reportStatus }) => [
-        { id, text: t(`notifications.types.${type}`) },
+        { id, text: t([`notifications.types.${type}`, 'notifications.title']) },
         { id, text: job ? describeWorkAndWage(job, language) : '' },
         { id, text: reportStatus ? t(`reports.outcome.${reportStatus}`) : '' },
       ],
