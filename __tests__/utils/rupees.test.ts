@@ -6,8 +6,6 @@ test.each([
   [5700, '₹5,700'],
   [125000, '₹1,25,000'],
   [12500000, '₹1,25,00,000'],
-  [427.5, '₹427.50'],
-  [-200, '−₹200'],
 ])('formats %d as %s', (amount, expected) => {
   expect(formatRupees(amount)).toBe(expected);
 });

@@ -9,10 +9,10 @@ const ROADS: ViewStyle[] = [
   { left: '80%', top: '54%', width: 6, height: '60%', transform: [{ rotate: '-18deg' }] },
 ];
 
-/** A drawing that takes the place of Google Maps where its native view is unavailable. */
+/** A drawing that replaces Google Maps where its native view is unavailable. */
 export function SketchMap() {
   return (
-    <View style={styles.ground}>
+    <View style={styles.map}>
       <View style={styles.park} />
       {ROADS.map((road, index) => (
         <View key={index} style={[styles.road, road]} />
@@ -24,7 +24,7 @@ export function SketchMap() {
 }
 
 const styles = StyleSheet.create({
-  ground: {
+  map: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',

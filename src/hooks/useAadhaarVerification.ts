@@ -26,7 +26,7 @@ type Step =
 
 export type AadhaarVerification = ReturnType<typeof useAadhaarVerification>;
 
-/** The steps of a verification. The form's state is the only place that holds the number. */
+/** The steps of a verification. Only the form's state holds the number. */
 export function useAadhaarVerification() {
   const { t } = useTranslation();
   const { showErrorToast, hideToast } = useToast();

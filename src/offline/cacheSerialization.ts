@@ -50,7 +50,7 @@ function comparePriority(first: StoredQuery, second: StoredQuery): number {
   return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
-/** Spends the budget on every query's first page, then on every second page, and so on. */
+/** Allocates the budget to every query's first page, then to every second page, and so on. */
 function fitToBudget(queries: StoredQuery[]): StoredQuery[] {
   const pageCounts = new Map<StoredQuery, number>();
   let remainingBytes = CACHE_BUDGET_BYTES;

@@ -9,7 +9,7 @@ import { Button, Card, IconTile, Text } from '../common';
 import { LocationPicker } from './LocationPicker';
 import { ProfileTextField } from './ProfileTextField';
 
-/** The picker until a place is chosen, then the place with its editable name. */
+/** The picker until a location is chosen, then the location with its editable name. */
 export function LocationField() {
   const { t } = useTranslation();
   const { setValue } = useFormContext<ProfileFormValues>();
