@@ -1,8 +1,9 @@
-import { confirmDeletion, openProfileItem, readDeviceStorage } from './support/account';
+import { confirmDeletion, openProfileItem } from './support/account';
 import { getSmsCode } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { setUserStatus } from './support/jobs';
+import { readDeviceStorage } from './support/network';
 import { completeSetup, getButton, getField, signIn } from './support/onboarding';
 
 test('acceptance 11: registering again gives an empty profile and no second bonus', async ({

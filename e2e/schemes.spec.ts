@@ -1,6 +1,7 @@
-import { overrideResponse, readDeviceStorage } from './support/account';
+import { overrideResponse } from './support/account';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { readDeviceStorage } from './support/network';
 
 test('acceptance 9: e-Shram opens a .gov.in address under the notice', async ({
   page,

@@ -52,7 +52,3 @@ export async function overrideResponse(page: Page, path: string, fields: object)
     await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
   });
 }
-
-export function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
-}

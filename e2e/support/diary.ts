@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 
 import type { DiaryEntryInput, Language } from '../../src/api/types';
 import { formatDate } from '../../src/utils/dates';
+import { openProfileItem } from './account';
 import { getIndiaDate, type TestWorker } from './api';
 
 interface EntryContent extends Partial<DiaryEntryInput> {
@@ -48,8 +49,7 @@ export async function listDiaryEntries(worker: TestWorker) {
 }
 
 export async function openDiary(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('navigation.tabs.Profile') }).click();
-  await page.getByRole('button', { name: t('diary.title') }).click();
+  await openProfileItem(page, t, t('diary.title'));
 }
 
 export async function openFirstEntry(page: Page, t: TFunction) {

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { components } from '../../src/api/schema';
 import type { Position } from '../../src/services/types';
+import { openProfileItem } from './account';
 import { createEmployer, createJob, moderator, moveNorth, partner, type TestWorker } from './api';
 import { runSql } from './database';
 
@@ -104,12 +105,10 @@ export async function chooseFilter(page: Page, chipLabel: string, optionLabel: s
 }
 
 export async function openMyReports(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('navigation.tabs.Profile') }).click();
-  await page.getByRole('button', { name: t('reports.list.title') }).click();
+  await openProfileItem(page, t, t('reports.list.title'));
 }
 
 export async function openBlockedEmployers(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('navigation.tabs.Profile') }).click();
-  await page.getByRole('button', { name: t('settings.title') }).click();
+  await openProfileItem(page, t, t('settings.title'));
   await page.getByRole('button', { name: t('reports.blocked.title') }).click();
 }
