@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyDiaryCommand } from '../../src/diary/applyDiaryCommand';
 import { listMonths } from '../../src/diary/calendar';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDayPay, getMonthTotals, getTotalDue, getTotals } from '../../src/diary/totals';
 import { diary, MONTHS, RUN_OPTIONS } from './arbitraries';

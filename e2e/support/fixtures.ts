@@ -49,6 +49,7 @@ export const test = base.extend<Options & Fixtures>({
   language: ['en', { option: true }],
   fontScale: [1, { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
   async home({}, provide, { parallelIndex }) {
     const home = HOMES[parallelIndex];
     await runSql(
