@@ -12,8 +12,10 @@ import (
 
 // Conditions on the table jobs.
 const (
-	// unsuspendedEmployerSQL uses <>, because the planner assumes that = matches almost no row.
-	unsuspendedEmployerSQL = "(SELECT status FROM users WHERE users.id = jobs.employer_id) <> 'suspended'"
+	// unsuspendedEmployerSQL probes the small index users_suspended once per job. OFFSET 0 keeps the
+	// planner from turning it into a join, which can lose the order of the index on jobs.
+	unsuspendedEmployerSQL = `NOT EXISTS (
+		SELECT FROM users WHERE users.id = jobs.employer_id AND users.status = 'suspended' OFFSET 0)`
 	// visibleJobSQL holds for a job that may appear in a worker's lists.
 	visibleJobSQL = "(jobs.status <> 'removed' AND " + unsuspendedEmployerSQL + ")"
 )

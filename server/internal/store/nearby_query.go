@@ -47,6 +47,7 @@ type distanceCursor struct {
 type nearbyQuery struct {
 	// filterSQL is the condition that both phases apply.
 	filterSQL string
+	hasTrade  bool
 	args      pgx.NamedArgs
 }
 
@@ -56,6 +57,7 @@ func newNearbyQuery(search model.JobSearch, now time.Time) *nearbyQuery {
 		filterSQL: `jobs.status = 'open' AND jobs.last_date >= @today::date
 			AND jobs.employer_id <> ALL (ARRAY(SELECT employer_id FROM blocks WHERE worker_id = @worker::uuid))
 			AND ` + unsuspendedEmployerSQL,
+		hasTrade: search.Trade != "",
 		args: pgx.NamedArgs{
 			"worker":     [16]byte(search.WorkerID),
 			"today":      model.IndiaDate(now),
@@ -66,7 +68,7 @@ func newNearbyQuery(search model.JobSearch, now time.Time) *nearbyQuery {
 			"lng_per_km": lngDegreesPerKm,
 		},
 	}
-	if search.Trade != "" {
+	if query.hasTrade {
 		query.filterSQL += " AND jobs.trade = @trade::text"
 		query.args["trade"] = string(search.Trade)
 	}
@@ -106,8 +108,9 @@ func (q *nearbyQuery) buildCandidatesSQL(rowCount int) string {
 	return fmt.Sprintf(`
 		SELECT %s AS distance_km FROM jobs
 		WHERE %s AND %s
-		ORDER BY point(jobs.lng, jobs.lat) <-> point(@lng, @lat) LIMIT %d`,
-		jobDistanceSQL, buildWithinSQL("@radius::float8"), q.filterSQL, rowCount)
+		ORDER BY %s <-> %s LIMIT %d`,
+		jobDistanceSQL, q.buildWithinSQL("@radius::float8"), q.filterSQL,
+		q.buildJobKeySQL(), q.buildSearchKeySQL("point(@lng, @lat)"), rowCount)
 }
 
 // buildNearestSQL is both phases. It selects the first rowCount rows of jobs, with distance_km.
@@ -120,13 +123,29 @@ func (q *nearbyQuery) buildNearestSQL(rowCount int) string {
 		SELECT jobs.*, %[3]s AS distance_km FROM jobs
 		WHERE %[4]s AND %[5]s
 		ORDER BY distance_km, jobs.id LIMIT %[1]d`,
-		rowCount, q.buildCandidatesSQL(rowCount), jobDistanceSQL, buildWithinSQL("(SELECT km FROM bound)"), q.filterSQL)
+		rowCount, q.buildCandidatesSQL(rowCount), jobDistanceSQL, q.buildWithinSQL("(SELECT km FROM bound)"), q.filterSQL)
 }
 
 // buildWithinSQL is the condition that a job is at most kmSQL away: an indexed box, then the circle.
-func buildWithinSQL(kmSQL string) string {
-	return fmt.Sprintf(`point(jobs.lng, jobs.lat) <@ box(
-			point(@lng - @lng_per_km::float8 * %[1]s, @lat - @lat_per_km::float8 * %[1]s),
-			point(@lng + @lng_per_km * %[1]s, @lat + @lat_per_km * %[1]s))
-		AND %[2]s <= %[1]s`, kmSQL, jobDistanceSQL)
+func (q *nearbyQuery) buildWithinSQL(kmSQL string) string {
+	const cornerFormat = "point(@lng %[1]s @lng_per_km::float8 * %[2]s, @lat %[1]s @lat_per_km::float8 * %[2]s)"
+	southWestSQL := q.buildSearchKeySQL(fmt.Sprintf(cornerFormat, "-", kmSQL))
+	northEastSQL := q.buildSearchKeySQL(fmt.Sprintf(cornerFormat, "+", kmSQL))
+	return fmt.Sprintf("%s <@ box(%s, %s) AND %s <= %s", q.buildJobKeySQL(), southWestSQL, northEastSQL, jobDistanceSQL, kmSQL)
+}
+
+// buildJobKeySQL is the first key of jobs_open_trade_location or of jobs_open_location.
+func (q *nearbyQuery) buildJobKeySQL() string {
+	if q.hasTrade {
+		return "shift_by_trade(point(jobs.lng, jobs.lat), jobs.trade)"
+	}
+	return "point(jobs.lng, jobs.lat)"
+}
+
+// buildSearchKeySQL converts pointSQL to the coordinates of buildJobKeySQL.
+func (q *nearbyQuery) buildSearchKeySQL(pointSQL string) string {
+	if q.hasTrade {
+		return "shift_by_trade(" + pointSQL + ", @trade)"
+	}
+	return pointSQL
 }

@@ -22,6 +22,8 @@ CREATE TABLE users (
     CHECK ((phone IS NULL) = (phone_hash IS NULL))
 );
 
+CREATE INDEX users_suspended ON users (id) WHERE status = 'suspended';
+
 CREATE TABLE sign_in_codes (
     phone_hash    bytea PRIMARY KEY,
     code_hash     bytea NOT NULL,

@@ -30,10 +30,13 @@ CREATE TABLE jobs (
 );
 CREATE INDEX jobs_open_location ON jobs USING gist (point(lng, lat), daily_wage)
     WHERE status = 'open';
--- Only a query that filters by trade implies "trade IS NOT NULL". The planner would otherwise pick
--- this index for other queries too, at an equal estimated cost, and search it once per trade.
-CREATE INDEX jobs_open_trade_location ON jobs USING gist (trade, point(lng, lat), daily_wage)
-    WHERE status = 'open' AND trade IS NOT NULL;
+-- Moves each trade to its own part of the plane, so that one point is the key for trade and position.
+-- With trade as a separate GiST column, index pages overlap and a search takes over twice as long.
+-- Two trades with the same shift would only be slower, because a query also compares the trade.
+CREATE FUNCTION shift_by_trade(location point, trade text) RETURNS point
+    IMMUTABLE PARALLEL SAFE RETURN location + point(360 * (hashtext(trade) % 1000), 0);
+CREATE INDEX jobs_open_trade_location ON jobs USING gist (shift_by_trade(point(lng, lat), trade), daily_wage)
+    WHERE status = 'open';
 CREATE INDEX jobs_open_last_date ON jobs (last_date) WHERE status = 'open';
 CREATE INDEX jobs_employer ON jobs (employer_id, created_at, id);
 
@@ -46,8 +49,10 @@ CREATE TABLE applications (
     ),
     agreed_wage integer,
     created_at  timestamptz NOT NULL,
-    UNIQUE (job_id, worker_id)
+    -- worker_id is first, so that the lookups for one page of jobs read the same index pages.
+    UNIQUE (worker_id, job_id)
 );
+CREATE INDEX applications_job ON applications (job_id);
 CREATE INDEX applications_worker ON applications (worker_id, created_at, id);
 
 CREATE TABLE blocks (
@@ -59,3 +64,4 @@ CREATE TABLE blocks (
 
 -- +goose Down
 DROP TABLE blocks, applications, jobs, employers;
+DROP FUNCTION shift_by_trade;
