@@ -49,6 +49,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     },
   });
 
+  function changePhone(text: string) {
+    // A rate limit applies to the number that was sent.
+    if (request.isError) request.reset();
+    onChange(text);
+  }
+
   function requestCode(values: { phone: string }) {
     const { phone } = parsePhone(values.phone);
     if (!phone || request.isPending) return;
@@ -92,7 +98,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         error={fieldState.error?.message}
         inputMode="tel"
         autoComplete="tel"
-        onChangeText={onChange}
+        onChangeText={changePhone}
         onSubmitEditing={handleSubmit(requestCode)}
       />
       {retryAfterSeconds !== undefined && <RateLimitNotice retryAfterSeconds={retryAfterSeconds} />}
