@@ -1,5 +1,4 @@
-import { describeEntry, formatStatement } from '../../src/diary/texts';
-import { i18n } from '../../src/locales';
+import { describeEntry, formatStatement, getEntryTitle } from '../../src/diary/texts';
 import { sampleEntry } from './sampleEntry';
 
 test('the statement lists every day and payment with the totals', () => {
@@ -21,7 +20,11 @@ test('the statement lists every day and payment with the totals', () => {
 });
 
 test('an overpaid entry is spoken as an advance', () => {
-  expect(describeEntry({ ...sampleEntry, days: [] }, i18n.getFixedT('en'))).toBe(
+  expect(describeEntry({ ...sampleEntry, days: [] }, 'en')).toBe(
     'Mason work. Earned 0 rupees. Received 500 rupees. 500 rupees taken in advance.',
   );
+});
+
+test('an untitled entry of another trade has a grammatical Hindi title', () => {
+  expect(getEntryTitle({ ...sampleEntry, title: '', trade: 'other' }, 'hi')).toBe('कोई और काम');
 });

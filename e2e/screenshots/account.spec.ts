@@ -1,22 +1,31 @@
 import { confirmDeletion, openProfileItem, overrideResponse } from '../support/account';
 import { createJob, createWorker } from '../support/api';
-import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { interceptApi } from '../support/network';
 import { getButton } from '../support/onboarding';
 import { capture, captureWhole } from './capture';
+import { holdRequests } from './holdRequests';
 
 const TABS = ['Wallet', 'Schemes', 'Profile'] as const;
-const TAB_REQUESTS = new RegExp(`^${API_URL}/(wallet|schemes|profile|settings|service-info)`);
+const TAB_PATHS = ['/wallet', '/schemes', '/profile', '/settings', '/service-info'];
 
 test('wallet', async ({ page, t, home, worker, openApp, openTab }) => {
   const { data } = await worker.api.GET('/wallet');
   await createWorker({ ...home, referralCode: data!.inviteCode });
+  const inviteUrl = `https://rozkaam.example/invite/${data!.inviteCode}`;
+  await overrideResponse(page, '/wallet', { inviteUrl });
   await openApp({ worker });
   await openTab('Wallet');
   await expect(page.getByTestId('wallet-balance')).toBeVisible();
-  await captureWhole(page, 'wallet');
+  await capture(page, 'wallet');
+  await captureWhole(page, 'wallet-whole');
 
-  await overrideResponse(page, '/wallet', { balance: 0, transactions: [], referralCount: 0 });
+  await overrideResponse(page, '/wallet', {
+    inviteUrl,
+    balance: 0,
+    transactions: [],
+    referralCount: 0,
+  });
   await overrideResponse(page, '/service-info', { referralRewardRupees: 0 });
   await page.reload();
   await openTab('Wallet');
@@ -36,9 +45,7 @@ test('schemes', async ({ page, worker, openApp, openTab }) => {
 });
 
 test('loading and failed tabs', async ({ page, t, worker, openApp, openTab }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(TAB_REQUESTS, (route) => failure.then(() => route.abort()));
+  const failRequests = await holdRequests(page, TAB_PATHS);
   await openApp({ worker });
   for (const tab of TABS) {
     await openTab(tab);
@@ -53,6 +60,14 @@ test('loading and failed tabs', async ({ page, t, worker, openApp, openTab }) =>
   }
   await page.getByRole('button', { name: t('settings.title') }).click();
   await captureWhole(page, 'settings-error');
+});
+
+test('offline without saved data', async ({ page, t, worker, openApp }) => {
+  const network = await interceptApi(page);
+  network.state = 'offline';
+  await openApp({ worker });
+  await expect(page.getByText(t('errors.offline')).first()).toBeVisible();
+  await captureWhole(page, 'offline-without-data');
 });
 
 test('profile and sign-out', async ({ page, t, home, openApp, openTab }) => {

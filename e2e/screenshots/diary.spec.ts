@@ -42,7 +42,8 @@ test('diary with work', async ({ page, t, language, worker, openApp }) => {
   await captureWhole(page, 'diary-list');
 
   await openFirstEntry(page, t);
-  await captureWhole(page, 'diary-entry');
+  await capture(page, 'diary-entry');
+  await captureWhole(page, 'diary-entry-whole');
 
   await getButton(page, t('diary.entry.addPayment')).click();
   await capture(page, 'diary-payment');

@@ -13,12 +13,14 @@ import {
 import { getButton } from '../support/onboarding';
 import { recordSpeech } from '../support/speech';
 import { capture, captureWhole } from './capture';
+import { holdRequests } from './holdRequests';
 import { createSampleJobs } from './sampleJobs';
 
-const JOB_LIST_URL = /\/jobs\?/;
+const HOME_LOCALITIES = { en: 'Laxmi Nagar', hi: 'लक्ष्मी नगर' };
 const LAXMI_NAGAR = { lat: 28.6304, lng: 77.2773 };
 
-test('job list', async ({ page, context, t, language, home, worker, openApp }) => {
+test('job list', async ({ page, context, t, language, home, openApp }) => {
+  const worker = await createWorker({ ...home, locality: HOME_LOCALITIES[language] });
   const jobs = await createSampleJobs(home, language);
   await applyToJob(worker, jobs[1].id);
   await setApplicationStatus((await applyToJob(worker, jobs[4].id)).id, 'shortlisted');
@@ -72,17 +74,12 @@ test('job list without jobs', async ({ page, t, home, worker, openApp }) => {
 });
 
 test('job list before it loads', async ({ page, t, worker, openApp }) => {
-  let failRequest = () => {};
-  const failure = new Promise<void>((resolve) => (failRequest = resolve));
-  await page.route(JOB_LIST_URL, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'internal', message: '' } });
-  });
+  const failRequests = await holdRequests(page, ['/jobs']);
   await openApp({ worker });
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'jobs-loading');
 
-  failRequest();
+  failRequests();
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureWhole(page, 'jobs-error');
 });
@@ -94,7 +91,8 @@ test('job detail', async ({ page, t, language, home, worker, openApp }) => {
   await openApp({ worker });
   await openJob(page, jobs[0].title);
   await expect(page.getByText(t('jobs.detail.above', { difference: '₹100' }))).toBeVisible();
-  await captureWhole(page, 'job-detail');
+  await capture(page, 'job-detail');
+  await captureWhole(page, 'job-detail-whole');
 
   await getButton(page, t('jobs.apply')).click();
   await expect(getButton(page, t('myJobs.withdraw.longAction'))).toBeVisible();

@@ -1,28 +1,21 @@
-import type { Page } from '@playwright/test';
-
 import { openDiary } from '../support/diary';
-import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openBlockedEmployers, openInvitations, openMyReports } from '../support/jobs';
 import { getButton } from '../support/onboarding';
 import { capture } from './capture';
+import { holdRequests } from './holdRequests';
 
-const LIST_REQUESTS = new RegExp(
-  `^${API_URL}/(notifications|applications|invitations|reports|blocks|diary)(\\?|$)`,
-);
-
-/** Holds the list requests until the returned function fails them, and all later ones. */
-async function holdListRequests(page: Page) {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(LIST_REQUESTS, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'internal', message: '' } });
-  });
-  return failRequests;
-}
+const LIST_PATHS = [
+  '/notifications',
+  '/applications',
+  '/invitations',
+  '/reports',
+  '/blocks',
+  '/diary',
+];
 
 test('loading and failed lists', async ({ page, t, worker, openApp, openTab }) => {
+  test.slow();
   const goBack = () => getButton(page, t('common.back')).click();
 
   async function captureLists(state: 'loading' | 'error') {
@@ -58,7 +51,7 @@ test('loading and failed lists', async ({ page, t, worker, openApp, openTab }) =
     await goBack();
   }
 
-  const failRequests = await holdListRequests(page);
+  const failRequests = await holdRequests(page, LIST_PATHS);
   await openApp({ worker });
   await captureLists('loading');
   failRequests();

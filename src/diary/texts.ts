@@ -2,12 +2,13 @@ import type { TFunction } from 'i18next';
 
 import type { DiaryEntry, Language } from '../api/types';
 import { i18n } from '../locales';
+import { describeRupees, describeWork } from '../speech/jobSpeech';
 import { formatDatePattern } from '../utils/dates';
 import { formatRupees } from '../utils/rupees';
 import { getDayPay, getTotals } from './totals';
 
-export function getEntryTitle(entry: DiaryEntry, t: TFunction): string {
-  return entry.title || t('diary.untitled', { trade: t(`trades.${entry.trade}`) });
+export function getEntryTitle(entry: DiaryEntry, language: Language): string {
+  return entry.title || describeWork(entry.trade, language);
 }
 
 function formatDue(due: number, t: TFunction): string {
@@ -17,14 +18,14 @@ function formatDue(due: number, t: TFunction): string {
 }
 
 /** Speaks the entry from its fields, because its title can be in any language. */
-export function describeEntry(entry: DiaryEntry, t: TFunction): string {
+export function describeEntry(entry: DiaryEntry, language: Language): string {
+  const t = i18n.getFixedT(language);
   const { earned, received, due } = getTotals([entry]);
-  const describeAmount = (count: number) => t('common.spokenRupees', { count });
   return t(due < 0 ? 'diary.speech.entryInAdvance' : 'diary.speech.entry', {
-    trade: t(`trades.${entry.trade}`),
-    earned: describeAmount(earned),
-    received: describeAmount(received),
-    balance: describeAmount(Math.abs(due)),
+    work: describeWork(entry.trade, language),
+    earned: describeRupees(earned, language),
+    received: describeRupees(received, language),
+    balance: describeRupees(Math.abs(due), language),
   });
 }
 
@@ -37,7 +38,7 @@ export function formatStatement(entry: DiaryEntry, language: Language): string {
 
   const sections = [
     [
-      t('diary.statement.heading', { title: getEntryTitle(entry, t) }),
+      t('diary.statement.heading', { title: getEntryTitle(entry, language) }),
       entry.employerName,
       t('diary.statement.wage', { amount: formatRupees(entry.dailyWage) }),
     ],

@@ -19,6 +19,7 @@ export const colors = {
   link: '#1D4ED8',
   badge: '#DC2626',
   highlightBorder: '#BFDBFE',
+  switchTrack: '#9FDDB5',
   scrim: '#0F172A',
   transparent: 'transparent',
 } as const;

@@ -2,3 +2,8 @@
 export function preventLineBreaks(phrase: string): string {
   return phrase.replaceAll(' ', '\u00A0');
 }
+
+/** Adds a zero-width space after each `@` and `/` in `address`, so that it wraps between its parts. */
+export function allowLineBreaks(address: string): string {
+  return address.replace(/[@/]/g, '$&\u200B');
+}

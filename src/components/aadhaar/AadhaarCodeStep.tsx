@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { AadhaarVerification } from '../../hooks/useAadhaarVerification';
-import { formatCountdown } from '../../utils/dates';
 import { Button, CODE_LENGTH, CodeInput, Intro, Notice, Screen } from '../common';
+import { ResendButton } from '../onboarding/ResendButton';
 
 interface AadhaarCodeStepProps {
   verification: AadhaarVerification;
@@ -14,7 +14,6 @@ export function AadhaarCodeStep({ verification, errorMessage }: AadhaarCodeStepP
   const { t } = useTranslation();
   const { code, isPending, resendWaitSeconds, changeCode, submitCode, sendCode, showNumberStep } =
     verification;
-  const isWaiting = resendWaitSeconds > 0;
 
   // Android's back button returns to the number, as the header's does.
   usePreventRemove(true, showNumberStep);
@@ -40,7 +39,7 @@ export function AadhaarCodeStep({ verification, errorMessage }: AadhaarCodeStepP
       }
     >
       <Intro
-        icon="chatbubble-ellipses"
+        icon="chatbox-ellipses"
         title={t('aadhaar.code.title')}
         message={t('aadhaar.code.message')}
       />
@@ -52,15 +51,9 @@ export function AadhaarCodeStep({ verification, errorMessage }: AadhaarCodeStepP
         onChange={changeCode}
         onFilled={(fullCode) => void submitCode(fullCode)}
       />
-      <Button
-        variant="link"
-        size="medium"
-        label={
-          isWaiting
-            ? t('onboarding.code.resendIn', { time: formatCountdown(resendWaitSeconds) })
-            : t('onboarding.code.resend')
-        }
-        disabled={isWaiting || isPending}
+      <ResendButton
+        secondsLeft={resendWaitSeconds}
+        disabled={isPending}
         onPress={() => void sendCode()}
       />
       <Notice tone="waiting" icon="lock-closed">

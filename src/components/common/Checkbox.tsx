@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingTop: spacing.xs },
 });

@@ -12,11 +12,21 @@ interface ChipProps {
   /** A chip that opens a sheet is a button with a chevron. Any other is a radio. */
   dropdown?: boolean;
   icon?: IconName;
+  /** Takes a share of its row's free width, in place of most of its padding. */
+  fill?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, selected = false, dropdown, icon, style, ...props }: ChipProps) {
+export function Chip({
+  label,
+  selected = false,
+  dropdown,
+  icon,
+  fill,
+  style,
+  ...props
+}: ChipProps) {
   const tone = selected ? 'inverse' : 'default';
   return (
     <Touchable
@@ -24,9 +34,9 @@ export function Chip({ label, selected = false, dropdown, icon, style, ...props 
       aria-checked={dropdown ? undefined : selected}
       aria-label={label}
       {...props}
-      style={[styles.target, style]}
+      style={[styles.target, fill && styles.growing, style]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, fill && styles.narrowPadding, selected && styles.selected]}>
         {icon && <Icon name={icon} size="sm" tone={tone} />}
         <Text variant="small" tone={tone} bold style={styles.label}>
           {label}
@@ -56,6 +66,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  growing: { flexGrow: 1 },
+  narrowPadding: { paddingHorizontal: spacing.xs + spacing.xxs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

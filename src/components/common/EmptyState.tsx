@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { HaloIcon } from './HaloIcon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+
+/** At the default font scale. A wider message leaves single words on its last line. */
+const MAX_MESSAGE_WIDTH = 276;
 
 interface EmptyStateProps {
   title: string;
@@ -28,6 +31,7 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.state}>
       <View style={styles.picture}>
@@ -37,7 +41,11 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text tone="secondary" align="center">
+        <Text
+          tone="secondary"
+          align="center"
+          style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+        >
           {message}
         </Text>
       ) : null}
@@ -52,9 +60,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxxl,
+    paddingVertical: spacing.lg,
   },
   picture: { alignItems: 'center', marginBottom: spacing.lg },
-  action: { minWidth: '75%', maxWidth: '100%', alignSelf: 'center', marginTop: spacing.md },
+  message: { width: '100%', alignSelf: 'center', marginBottom: spacing.sm },
+  action: { minWidth: '75%', maxWidth: '100%', alignSelf: 'center', marginTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 /** Renders nothing without a message. */
@@ -9,7 +9,7 @@ export function FieldError({ message }: { message?: string }) {
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.row}>
-      <Icon name="alert-circle" tone="error" />
+      <LineIcon name="alert-circle" tone="error" />
       <Text variant="small" tone="error" style={styles.message}>
         {message}
       </Text>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, spacing, tones, type Tone } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 const defaultIcons: Partial<Record<Tone, IconName>> = {
@@ -38,7 +39,7 @@ export function Notice({
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tones[tone].background }, style]}
     >
-      <Icon name={icon ?? defaultIcons[tone] ?? 'information-circle'} tone={tone} />
+      <LineIcon name={icon ?? defaultIcons[tone] ?? 'information-circle'} tone={tone} />
       <View style={styles.content}>
         {title ? (
           <Text variant="small" tone={tone} bold>

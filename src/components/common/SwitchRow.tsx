@@ -22,7 +22,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
           <Switch
             value={value}
             disabled={props.disabled}
-            thumbColor={colors.surface}
+            thumbColor={value ? tones.success.text : colors.surface}
             trackColor={trackColors}
           />
         </View>
@@ -31,7 +31,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
   );
 }
 
-const trackColors = { false: colors.control, true: tones.success.text };
+const trackColors = { false: colors.control, true: colors.switchTrack };
 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },

@@ -6,6 +6,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A toast covers content and cannot scroll. */
+const MAX_FONT_SCALE = 1.5;
+
 const icons = {
   info: 'information-circle',
   success: 'checkmark-circle',
@@ -28,7 +31,12 @@ export function Toast({
   return (
     <View role="alert" testID="toast" style={styles.toast}>
       <Icon name={icons[tone]} size="lg" tone="accent" />
-      <Text variant="small" tone="inverse" style={styles.message}>
+      <Text
+        variant="small"
+        tone="inverse"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action ? (
@@ -39,7 +47,13 @@ export function Toast({
           }}
           style={styles.action}
         >
-          <Text variant="small" tone="accent" align="center" bold>
+          <Text
+            variant="small"
+            tone="accent"
+            align="center"
+            bold
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -56,20 +70,19 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     padding: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radius.input,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.sm },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '45%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
 });

@@ -1,4 +1,5 @@
 export * from './Button';
+export * from './ButtonPair';
 export * from './Card';
 export * from './Checkbox';
 export * from './Chip';
@@ -18,6 +19,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './Intro';
 export * from './LanguagePicker';
+export * from './LineIcon';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Notice';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DiaryEntry } from '../../api/types';
+import { useLanguage } from '../../contexts/LanguageContext';
 import { getEntryTitle } from '../../diary/texts';
 import { useIsEntryWaiting } from '../../hooks/useDiary';
 import { spacing } from '../../theme';
@@ -19,13 +20,14 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, onOpen, onEdit }: EntryCardProps) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const isWaiting = useIsEntryWaiting(entry.id);
   return (
     <Card onPress={onOpen} speechId={entry.id} style={styles.card}>
       <View style={styles.heading}>
         <TradeTile trade={entry.trade} />
         <View style={styles.names}>
-          <Text variant="subtitle">{getEntryTitle(entry, t)}</Text>
+          <Text variant="subtitle">{getEntryTitle(entry, language)}</Text>
           {entry.employerName ? (
             <Text variant="small" tone="muted">
               {entry.employerName}

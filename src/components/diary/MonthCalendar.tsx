@@ -35,7 +35,13 @@ export function MonthCalendar({ initialDate, marks, onPressDay }: MonthCalendarP
           disabled={month <= FIRST_MONTH}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
-        <Text variant="subtitle" align="center" aria-live="polite" style={styles.cell}>
+        <Text
+          variant="subtitle"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.5}
+          style={styles.cell}
+        >
           {formatDatePattern(month, 'MMMM yyyy', language)}
         </Text>
         <IconButton

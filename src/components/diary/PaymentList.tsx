@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DiaryPayment } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { formatDate } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatRupees } from '../../utils/rupees';
 import { IconTile, ListGroup, ListRow, Text } from '../common';
 
@@ -36,7 +37,7 @@ export function PaymentList({ payments, onOpen }: PaymentListProps) {
               />
             }
             label={formatRupees(amount)}
-            description={`${t(`diary.paymentKinds.${kind}`)} · ${formatDate(date, language)}`}
+            description={`${t(`diary.paymentKinds.${kind}`)} · ${preventLineBreaks(formatDate(date, language))}`}
             onPress={() => onOpen(id)}
           />
         ))}

@@ -14,7 +14,7 @@ function Total({ label, amount, tone }: { label: string; amount: number; tone?: 
       aria-label={`${label} ${formatRupees(amount)}`}
       style={[styles.total, tone && { backgroundColor: tones[tone].background }]}
     >
-      <Text variant="amountSmall" tone={tone} maxFontSizeMultiplier={1.4}>
+      <Text variant="amountSmall" tone={tone} maxFontSizeMultiplier={1.7}>
         {formatRupees(amount)}
       </Text>
       <Text variant="small" tone={tone ?? 'muted'}>

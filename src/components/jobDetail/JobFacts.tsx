@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -9,6 +9,9 @@ import { formatDay } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { getJobSchedule } from '../../utils/jobSchedule';
 import { Card, Icon, Text, type IconName } from '../common';
+
+/** The width of the longest value at the default font scale. Narrower cards wrap. */
+const MIN_VALUE_WIDTH = 70;
 
 export function JobFacts({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -37,8 +40,9 @@ export function JobFacts({ job }: { job: Job }) {
 }
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card style={styles.fact}>
+    <Card style={[styles.fact, { flexBasis: MIN_VALUE_WIDTH * fontScale + spacing.xl }]}>
       <Icon name={icon} />
       <View accessible>
         <Text variant="small" tone="muted">
@@ -54,5 +58,5 @@ function Fact({ icon, label, value }: { icon: IconName; label: string; value: st
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fact: { flexGrow: 1, minWidth: '28%', gap: spacing.xs },
+  fact: { flexGrow: 1, gap: spacing.xs, paddingRight: spacing.xxs },
 });

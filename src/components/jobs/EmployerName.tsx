@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Employer } from '../../api/types';
 import { spacing } from '../../theme';
-import { Icon, Text } from '../common';
+import { LineIcon, Text } from '../common';
 
 interface EmployerNameProps {
   employer: Employer;
@@ -21,7 +21,7 @@ export function EmployerName({ employer, showVerifiedLabel = false }: EmployerNa
       </Text>
       {employer.verified && (
         <View style={styles.row}>
-          <Icon
+          <LineIcon
             name="checkmark-circle"
             size="sm"
             tone="success"
@@ -39,7 +39,7 @@ export function EmployerName({ employer, showVerifiedLabel = false }: EmployerNa
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', columnGap: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
 });

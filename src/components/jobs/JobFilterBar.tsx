@@ -46,18 +46,21 @@ export function JobFilterBar({ filters, onChange }: JobFilterBarProps) {
       <View style={styles.chips}>
         <Chip
           dropdown
+          fill
           selected
           label={t('common.kilometres', { distance: filters.radius })}
           onPress={() => setOpenSheet('radius')}
         />
         <Chip
           dropdown
+          fill
           selected={filters.trade !== undefined}
           label={filters.trade ? t(`trades.${filters.trade}`) : t('jobs.filters.allTrades')}
           onPress={() => setOpenSheet('trade')}
         />
         <Chip
           dropdown
+          fill
           selected={filters.minWage !== undefined}
           label={filters.minWage ? `${formatRupees(filters.minWage)}+` : t('jobs.filters.wage')}
           onPress={() => setOpenSheet('minWage')}

@@ -4,13 +4,13 @@ import type { Job } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { spacing } from '../../theme';
 import { formatDistance } from '../../utils/distance';
-import { Icon, Text } from '../common';
+import { LineIcon, Text } from '../common';
 
 export function JobLocality({ job }: { job: Job }) {
   const { language } = useLanguage();
   return (
     <View style={styles.row}>
-      <Icon name="location" size="xs" tone="muted" />
+      <LineIcon name="location" size="xs" tone="muted" />
       <Text variant="small" tone="muted" style={styles.text}>
         {`${formatDistance(job.distanceKm, language)} · ${job.locality}`}
       </Text>
@@ -19,6 +19,6 @@ export function JobLocality({ job }: { job: Job }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
   text: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function JobTerms({ job, children }: { job: Job; children?: ReactNode }) 
     phase === 'running'
       ? preventLineBreaks(t('jobs.daysLeft', { count: dayCount }))
       : t('jobs.schedule', {
-          day: formatDay(job.startDate, language, now),
+          day: preventLineBreaks(formatDay(job.startDate, language, now)),
           duration: preventLineBreaks(t('common.days', { count: dayCount })),
         });
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Engagement } from '../../api/types';
 import { useContactLinks } from '../../hooks/useContactLinks';
-import type { ButtonProps } from '../common';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair, type ButtonProps } from '../common';
 
 interface EngagementActionsProps {
   jobId: string;

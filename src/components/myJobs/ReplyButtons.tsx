@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { Invitation } from '../../api/types';
 import { useReplyToInvitation, type InvitationReply } from '../../hooks/useInvitations';
-import type { ButtonProps } from '../common';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair, type ButtonProps } from '../common';
 import { ReplySheet } from './ReplySheet';
 
 interface ReplyButtonsProps {

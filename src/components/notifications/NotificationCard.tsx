@@ -45,7 +45,7 @@ export const NotificationCard = memo(function NotificationCard({
     if (reportStatus) return t(`reports.outcome.${reportStatus}`);
     if (!job) return type === 'referral' ? t('notifications.referralMessage') : null;
     const wage = preventLineBreaks(`${formatRupees(job.dailyWage)} ${t('common.perDay')}`);
-    return `${job.title}\n${job.employerName} · ${wage}`;
+    return `${job.employerName} · ${wage}`;
   }
   const details = formatDetails();
   const { icon, tone } = appearances[type] ?? UNKNOWN_TYPE_APPEARANCE;
@@ -68,8 +68,13 @@ export const NotificationCard = memo(function NotificationCard({
       )}
       <View style={styles.lines}>
         <Text variant="label">{t([`notifications.types.${type}`, 'notifications.title'])}</Text>
+        {job && !reportStatus && (
+          <Text variant="small" numberOfLines={2}>
+            {job.title}
+          </Text>
+        )}
         {details && (
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="muted">
             {details}
           </Text>
         )}
@@ -79,9 +84,6 @@ export const NotificationCard = memo(function NotificationCard({
             {formatTimeAgo(createdAt, language, now)}
           </Text>
         </View>
-      </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron-forward" tone="muted" />
       </View>
     </Card>
   );
@@ -107,5 +109,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginTop: spacing.xxs,
   },
-  chevron: { justifyContent: 'center' },
 });

@@ -25,7 +25,7 @@ function OfflineBanner({ topInset }: { topInset: number }) {
       style={[styles.banner, { paddingTop: topInset + spacing.sm }]}
     >
       <Icon name="cloud-offline" tone="accent" />
-      <Text variant="small" tone="inverse" style={styles.fill}>
+      <Text variant="small" tone="inverse" maxFontSizeMultiplier={1.5} style={styles.fill}>
         {dataTime === null
           ? t('common.offlineTitle')
           : t('offline.bannerWithAge', { age: formatTimeAgo(dataTime, language, now) })}

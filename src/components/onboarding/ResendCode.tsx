@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getRetryAfterSeconds } from '../../api/errors';
 import { useToast } from '../../contexts/ToastContext';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestSignInCode } from '../../hooks/useSignIn';
-import { sizes } from '../../theme';
-import { formatCountdown } from '../../utils/dates';
-import { Button, Text } from '../common';
 import { RateLimitNotice } from './RateLimitNotice';
+import { ResendButton } from './ResendButton';
 
 interface ResendCodeProps {
   phone: string;
@@ -37,28 +34,9 @@ export function ResendCode({ phone, initialWaitSeconds, onSent }: ResendCodeProp
     });
   }
 
-  if (secondsLeft === 0) {
-    return (
-      <Button
-        label={t('onboarding.code.resend')}
-        icon="refresh"
-        variant="link"
-        size="medium"
-        loading={request.isPending}
-        onPress={resendCode}
-      />
-    );
-  }
-  if (request.isError) return <RateLimitNotice retryAfterSeconds={secondsLeft} />;
+  if (secondsLeft > 0 && request.isError)
+    return <RateLimitNotice retryAfterSeconds={secondsLeft} />;
   return (
-    <View style={styles.countdown}>
-      <Text tone="secondary" align="center">
-        {t('onboarding.code.resendIn', { time: formatCountdown(secondsLeft) })}
-      </Text>
-    </View>
+    <ResendButton secondsLeft={secondsLeft} loading={request.isPending} onPress={resendCode} />
   );
 }
-
-const styles = StyleSheet.create({
-  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-});

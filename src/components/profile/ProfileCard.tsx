@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Profile } from '../../api/types';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -8,6 +8,9 @@ import { formatRupees } from '../../utils/rupees';
 import { formatTrade } from '../../utils/trades';
 import { VerifiedBadge } from '../aadhaar/VerifiedBadge';
 import { Button, Card, IconButton, Notice, Text, TradeTile } from '../common';
+
+/** At the default font scale. Narrower figures stack. */
+const MIN_FIGURE_WIDTH = 124;
 
 interface ProfileCardProps {
   profile: Profile;
@@ -18,6 +21,7 @@ interface ProfileCardProps {
 export function ProfileCard({ profile, onEdit, onVerify }: ProfileCardProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const figures = [
     {
       label: t('profile.experience'),
@@ -34,7 +38,7 @@ export function ProfileCard({ profile, onEdit, onVerify }: ProfileCardProps) {
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {profile.name}
           </Text>
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" maxFontSizeMultiplier={1.5}>
             {formatTrade(profile, language)} · {profile.locality}
           </Text>
         </View>
@@ -42,7 +46,7 @@ export function ProfileCard({ profile, onEdit, onVerify }: ProfileCardProps) {
       </View>
       <View style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <View key={label} style={styles.figure}>
+          <View key={label} style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}>
             <Text variant="amountSmall">{value}</Text>
             <Text variant="small" tone="secondary">
               {label}
@@ -75,9 +79,10 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   figure: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexShrink: 1,
     justifyContent: 'space-between',
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.button,
     backgroundColor: colors.page,
   },

@@ -102,7 +102,7 @@ export function NumberField({
             label={formatPreset(preset)}
             selected={preset === value}
             onPress={() => onChange(String(preset))}
-            style={styles.preset}
+            fill
           />
         ))}
       </View>
@@ -131,5 +131,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  preset: { flexGrow: 1 },
 });

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Employer } from '../../api/types';
-import { spacing } from '../../theme';
 import { Button, EmptyState, Screen } from '../common';
 import { QueuedLabel } from '../offline/QueuedLabel';
 import { BlockSheet } from './BlockSheet';
@@ -37,7 +35,7 @@ export function ReportConfirmation({
         title={title}
         message={message}
       >
-        {result === 'queued' && <QueuedLabel style={styles.queued} />}
+        {result === 'queued' && <QueuedLabel />}
       </EmptyState>
       <Button
         label={t('reports.options.block')}
@@ -55,7 +53,3 @@ export function ReportConfirmation({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  queued: { marginTop: spacing.md },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Scheme, Trade } from '../../api/types';
 import { colors, radius, spacing } from '../../theme';
-import { Card, Icon, IconTile, StatusPill, Text } from '../common';
+import { Card, IconTile, LineIcon, StatusPill, Text } from '../common';
 import { getSchemeHint, SCHEME_FACTS } from './describeScheme';
 import { SCHEME_APPEARANCES } from './schemeAppearances';
 import { SchemeLinks } from './SchemeLinks';
@@ -39,9 +39,7 @@ export const SchemeCard = memo(function SchemeCard({ scheme, trade }: SchemeCard
       <View style={styles.facts}>
         {SCHEME_FACTS.map((fact) => (
           <View key={fact} style={styles.fact}>
-            <View style={styles.factIcon}>
-              <Icon name={FACT_ICONS[fact]} size="sm" tone="muted" />
-            </View>
+            <LineIcon name={FACT_ICONS[fact]} size="sm" tone="muted" />
             <Text variant="small" tone="secondary" style={styles.text}>
               <Text bold tone="default">
                 {t(`schemes.facts.${fact}`)}:
@@ -66,5 +64,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fact: { flexDirection: 'row', gap: spacing.sm },
-  factIcon: { paddingTop: spacing.xxs },
 });

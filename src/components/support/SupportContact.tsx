@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useContactLinks } from '../../hooks/useContactLinks';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
 import { describeError } from '../../utils/errorText';
+import { allowLineBreaks } from '../../utils/lineBreaks';
 import { formatPhone } from '../../utils/phone';
 import { IconTile, ListGroup, ListRow, SkeletonCards } from '../common';
 
@@ -40,7 +41,7 @@ export function SupportContact() {
         <ListRow
           leading={<IconTile icon="mail" tone="info" size="sm" shape="circle" />}
           label={t('suspension.contact.email')}
-          description={info.supportEmail}
+          description={allowLineBreaks(info.supportEmail)}
           trailing={false}
           onPress={() => writeEmail(info.supportEmail)}
         />

@@ -7,7 +7,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
 import { borderWidths, colors, radius, spacing } from '../../theme';
 import { formatRupees } from '../../utils/rupees';
-import { Button, Card, IconTile, StatusPill, Text } from '../common';
+import { ButtonPair, Card, IconTile, StatusPill, Text } from '../common';
 
 type InviteCardProps = Pick<Wallet, 'inviteCode' | 'inviteUrl' | 'referralCount'>;
 
@@ -59,23 +59,16 @@ export function InviteCard({ inviteCode, inviteUrl, referralCount }: InviteCardP
           </Text>
         </Text>
       </View>
-      <View style={styles.actions}>
-        <Button
-          label={t('wallet.invite.copy')}
-          icon="copy-outline"
-          variant="secondary"
-          size="medium"
-          onPress={copyLink}
-          style={styles.action}
-        />
-        <Button
-          label={t('wallet.invite.share')}
-          icon="share-social"
-          size="medium"
-          onPress={shareLink}
-          style={styles.action}
-        />
-      </View>
+      <ButtonPair
+        size="medium"
+        first={{
+          label: t('wallet.invite.copy'),
+          icon: 'copy-outline',
+          variant: 'secondary',
+          onPress: copyLink,
+        }}
+        second={{ label: t('wallet.invite.share'), icon: 'share-social', onPress: shareLink }}
+      />
     </Card>
   );
 }
@@ -91,6 +84,4 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.page,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

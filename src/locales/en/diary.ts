@@ -1,6 +1,5 @@
 export const diary = {
   title: 'Work diary',
-  untitled: '{{trade}} work',
   addWork: 'Add work',
   private: 'Only you can see this. It is separate from your wallet.',
   totalDue: 'Still to be paid to you',
@@ -64,9 +63,9 @@ export const diary = {
   },
   speech: {
     list: 'Your work diary. In all, {{amount}} is still to be paid to you.',
-    entry: '{{trade}} work. Earned {{earned}}. Received {{received}}. {{balance}} due.',
+    entry: '{{work}}. Earned {{earned}}. Received {{received}}. {{balance}} due.',
     entryInAdvance:
-      '{{trade}} work. Earned {{earned}}. Received {{received}}. {{balance}} taken in advance.',
+      '{{work}}. Earned {{earned}}. Received {{received}}. {{balance}} taken in advance.',
     form: 'Choose the kind of work and enter the wage for a day. Then tap the button at the bottom to save.',
     payment: 'Enter the money that you got. Then tap the button at the bottom to save.',
   },

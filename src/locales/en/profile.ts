@@ -2,7 +2,7 @@ export const profile = {
   title: 'Profile',
   edit: 'Edit profile',
   experience: 'Experience',
-  expectedWage: 'Expected per day',
+  expectedWage: 'Expected wage',
   verified: 'Aadhaar verified',
   notVerified: 'Aadhaar not verified',
   verifyBenefit: 'Verify it, and employers see a verified badge with your name.',

@@ -23,7 +23,7 @@ export const settings = {
       towns: {
         name: 'GeoNames',
         description:
-          'Town names and positions, adapted from geonames.org under the CC BY 4.0 licence (creativecommons.org/licenses/by/4.0).',
+          'Town names and positions, adapted from geonames.org under the CC BY 4.0 licence (creativecommons\u200B.org/\u200Blicenses/\u200Bby/4.0).',
       },
       pincodes: {
         name: 'Department of Posts, India',

@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const diary: Translation<typeof english> = {
   title: 'काम की डायरी',
-  untitled: '{{trade}} का काम',
   addWork: 'काम जोड़ें',
   private: 'इसे सिर्फ़ आप देख सकते हैं। यह वॉलेट से अलग है।',
   totalDue: 'आपको मिलना बाकी है',
@@ -24,7 +23,7 @@ export const diary: Translation<typeof english> = {
   },
   calendar: {
     title: 'हाज़िरी',
-    hint: 'हाज़िरी लगाने के लिए तारीख दबाएँ। हटाने के लिए फिर से दबाएँ।',
+    hint: 'तारीख दबाकर हाज़िरी लगाएँ। हटाने के लिए फिर से दबाएँ।',
     previousMonth: 'पिछला महीना',
     nextMonth: 'अगला महीना',
   },
@@ -67,8 +66,8 @@ export const diary: Translation<typeof english> = {
   },
   speech: {
     list: 'यह आपकी काम की डायरी है। कुल {{amount}} बाकी हैं।',
-    entry: '{{trade}} का काम। {{earned}} कमाए। {{received}} मिले। {{balance}} बाकी।',
-    entryInAdvance: '{{trade}} का काम। {{earned}} कमाए। {{received}} मिले। {{balance}} एडवांस लिए।',
+    entry: '{{work}}। {{earned}} कमाए। {{received}} मिले। {{balance}} बाकी।',
+    entryInAdvance: '{{work}}। {{earned}} कमाए। {{received}} मिले। {{balance}} एडवांस लिए।',
     form: 'काम चुनें और एक दिन की दिहाड़ी लिखें। फिर सबसे नीचे का बटन दबाएँ।',
     payment: 'जितने पैसे मिले, उतने लिखें। फिर सबसे नीचे का बटन दबाएँ।',
   },

@@ -92,7 +92,7 @@ export const onboarding: Translation<typeof english> = {
     experienceRange: '{{min}} से {{max}} तक पूरे साल लिखें।',
     wage: 'कितनी दिहाड़ी चाहिए',
     wageRange: '{{min}} से {{max}} तक पूरे रुपये लिखें।',
-    wageGuide: 'आपके आस-पास इस काम की आम दिहाड़ी {{wage}} है।',
+    wageGuide: 'आस-पास इस काम का रेट {{wage}} है।',
   },
   location: {
     privacy: 'काम देने वालों को आपका घर नहीं दिखता।',

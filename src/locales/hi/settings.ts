@@ -26,7 +26,7 @@ export const settings: Translation<typeof english> = {
       towns: {
         name: 'GeoNames',
         description:
-          'शहरों के नाम और जगह, geonames.org से CC BY 4.0 लाइसेंस (creativecommons.org/licenses/by/4.0) के तहत, बदलाव के साथ।',
+          'शहरों के नाम और जगह, geonames.org से CC BY 4.0 लाइसेंस (creativecommons\u200B.org/\u200Blicenses/\u200Bby/4.0) के तहत, बदलाव के साथ।',
       },
       pincodes: {
         name: 'भारतीय डाक विभाग',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share } from 'react-native';
 
 import type { DiaryEntry } from '../../api/types';
-import { Button, EmptyState, ErrorState, Screen, SkeletonCards } from '../../components/common';
+import { ButtonPair, EmptyState, ErrorState, Screen, SkeletonCards } from '../../components/common';
 import { AttendanceCard } from '../../components/diary/AttendanceCard';
 import { EntryCard } from '../../components/diary/EntryCard';
 import { PaymentList } from '../../components/diary/PaymentList';
@@ -16,10 +16,10 @@ import { useDiary, useIsEntryWaiting } from '../../hooks/useDiary';
 import type { RootScreenProps } from '../../navigation/types';
 import { DIARY_COMMAND_TYPES } from '../../offline/outbox/commands';
 import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
-import { spacing } from '../../theme';
 
 export function DiaryEntryScreen({ navigation, route: { params } }: RootScreenProps<'DiaryEntry'>) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const getDroppedItemSpeech = useDroppedItemSpeech(DIARY_COMMAND_TYPES);
   const { items, error, refresh, isFetching } = useDiary();
   const entry = items?.find(({ id, jobId }) =>
@@ -45,7 +45,7 @@ export function DiaryEntryScreen({ navigation, route: { params } }: RootScreenPr
 
   const getSpeech = () =>
     entry
-      ? [{ id: entry.id, text: describeEntry(entry, t) }, { text: t('diary.calendar.hint') }]
+      ? [{ id: entry.id, text: describeEntry(entry, language) }, { text: t('diary.calendar.hint') }]
       : [{ text: t('diary.title') }, { text: t('diary.empty.message') }];
 
   return (
@@ -87,28 +87,20 @@ function EntryActions({ entry }: { entry: DiaryEntry }) {
     <>
       {/* Above the calendar, the label would move the days under the worker's finger. */}
       {isWaiting && <QueuedLabel />}
-      <View style={styles.actions}>
-        <Button
-          label={t('diary.entry.share')}
-          icon="share-social-outline"
-          variant="secondary"
-          style={styles.action}
-          onPress={() =>
-            Share.share({ message: formatStatement(entry, language) }).catch(showErrorToast)
-          }
-        />
-        <Button
-          label={t('diary.entry.addPayment')}
-          icon="add"
-          style={styles.action}
-          onPress={() => navigation.navigate('DiaryPayment', { entryId: entry.id })}
-        />
-      </View>
+      <ButtonPair
+        first={{
+          label: t('diary.entry.share'),
+          icon: 'share-social-outline',
+          variant: 'secondary',
+          onPress: () =>
+            Share.share({ message: formatStatement(entry, language) }).catch(showErrorToast),
+        }}
+        second={{
+          label: t('diary.entry.addPayment'),
+          icon: 'add',
+          onPress: () => navigation.navigate('DiaryPayment', { entryId: entry.id }),
+        }}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

@@ -4,6 +4,7 @@ import { Button, EmptyState, PagedListView, Screen } from '../../components/comm
 import { DiarySummary } from '../../components/diary/DiarySummary';
 import { EntryCard } from '../../components/diary/EntryCard';
 import { DroppedItems } from '../../components/offline/DroppedItems';
+import { useLanguage } from '../../contexts/LanguageContext';
 import { describeEntry } from '../../diary/texts';
 import { getTotalDue } from '../../diary/totals';
 import { useDiary } from '../../hooks/useDiary';
@@ -13,6 +14,7 @@ import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
 
 export function DiaryScreen({ navigation }: RootScreenProps<'Diary'>) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const getDroppedItemSpeech = useDroppedItemSpeech(DIARY_COMMAND_TYPES);
   const diary = useDiary();
   const entries = diary.items ?? [];
@@ -23,7 +25,7 @@ export function DiaryScreen({ navigation }: RootScreenProps<'Diary'>) {
     const amount = t('common.spokenRupees', { count: getTotalDue(entries) });
     return [
       { text: t('diary.speech.list', { amount }) },
-      ...entries.map((entry) => ({ id: entry.id, text: describeEntry(entry, t) })),
+      ...entries.map((entry) => ({ id: entry.id, text: describeEntry(entry, language) })),
     ];
   }
 

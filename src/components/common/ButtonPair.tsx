@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Button, type ButtonProps } from '../common';
+import { Button, type ButtonProps } from './Button';
 
 /** At the default font scale. Narrower buttons stack. */
 const MIN_BUTTON_WIDTH = 124;
@@ -9,9 +9,10 @@ const MIN_BUTTON_WIDTH = 124;
 interface ButtonPairProps {
   first: ButtonProps;
   second: ButtonProps;
-  size: ButtonProps['size'];
+  size?: ButtonProps['size'];
 }
 
+/** Two buttons of equal width. */
 export function ButtonPair({ first, second, size }: ButtonPairProps) {
   const { fontScale } = useWindowDimensions();
   const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
@@ -25,5 +26,10 @@ export function ButtonPair({ first, second, size }: ButtonPairProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+  },
 });
