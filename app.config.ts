@@ -6,15 +6,13 @@ import type { BuildSettings } from './src/services/native';
 const APPLICATION_ID = 'in.rozkaam.app';
 const NAVY = '#0D1B3D';
 
-const {
-  API_URL,
-  PUBLIC_BASE_URL,
-  EAS_PROJECT_ID,
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICE_INFO_PLIST,
-} = process.env;
+const API_URL = process.env.API_URL;
+const PUBLIC_BASE_URL = process.env.PUBLIC_BASE_URL;
+const EAS_PROJECT_ID = process.env.EAS_PROJECT_ID;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 if (!API_URL?.startsWith('https://')) {
   throw new Error('API_URL must be the https address of the server. See docs/phone-build.md.');
