@@ -1,4 +1,5 @@
 import {
+  attachAcceptedEngagements,
   formatReportingTime,
   getEngagementPhase,
   getJobProgress,
@@ -80,5 +81,24 @@ describe('sortActiveHiresFirst', () => {
 
   test('leaves a hire that has ended in date order', () => {
     expect(sortActiveHiresFirst([applied, hired], DAY_AFTER_END)).toEqual([applied, hired]);
+  });
+});
+
+describe('attachAcceptedEngagements', () => {
+  const invitation = createInvitation(job, { status: 'accepted', engagement });
+
+  test('a closed application reads as accepted when its invitation was accepted', () => {
+    const closed = createApplication(job, { status: 'job_closed' });
+    const [application] = attachAcceptedEngagements([closed], [invitation]);
+    expect(getJobProgress(job, application, undefined)).toEqual({
+      stage: 'engaged',
+      status: 'accepted',
+      engagement,
+    });
+  });
+
+  test('a withdrawn application is unchanged', () => {
+    const withdrawn = createApplication(job, { status: 'withdrawn' });
+    expect(attachAcceptedEngagements([withdrawn], [invitation])).toEqual([withdrawn]);
   });
 });

@@ -36,7 +36,8 @@ export function getJobProgress(
   now = Date.now(),
 ): JobProgress {
   if (application?.engagement) {
-    return { stage: 'engaged', status: 'hired', engagement: application.engagement };
+    const status = application.status === 'hired' ? 'hired' : 'accepted';
+    return { stage: 'engaged', status, engagement: application.engagement };
   }
   if (invitation?.engagement) {
     return { stage: 'engaged', status: 'accepted', engagement: invitation.engagement };
@@ -54,6 +55,21 @@ export function canWithdraw(status: ProgressStatus | undefined): boolean {
 export function getEngagementPhase(job: Job, engagement: Engagement, now = Date.now()) {
   if (engagement.cancelled) return 'cancelled';
   return getJobSchedule(job, now).phase === 'ended' ? 'ended' : 'active';
+}
+
+/**
+ * Filling a job closes the application of a worker who got it by invitation. That application
+ * takes the invitation's engagement, so that it does not say that the work is gone.
+ */
+export function attachAcceptedEngagements<Item extends Application>(
+  applications: readonly Item[],
+  invitations: readonly Invitation[] = [],
+): Item[] {
+  const engagements = new Map(invitations.map(({ jobId, engagement }) => [jobId, engagement]));
+  return applications.map((application) => {
+    const engagement = application.status === 'job_closed' && engagements.get(application.jobId);
+    return engagement ? { ...application, engagement } : application;
+  });
 }
 
 /** Moves the jobs that the worker has to report to above newer applications. */

@@ -30,17 +30,6 @@ func engageWorker(tx *gorm.DB, workerID uuid.UUID, job model.Job) (agreedWage in
 	return agreedWage, publishUpdate(tx, workerID, model.LiveDiary)
 }
 
-// hireAcceptedApplicants hires each undecided applicant who has accepted an invitation to the job.
-// The application would otherwise read as job_closed while the worker is expected at the site.
-func hireAcceptedApplicants(tx *gorm.DB, jobID uuid.UUID) error {
-	return tx.Exec(`
-		UPDATE applications SET status = 'hired', agreed_wage = invitations.agreed_wage
-		FROM invitations
-		WHERE applications.job_id = ? AND applications.status IN ('applied', 'shortlisted')
-			AND invitations.job_id = applications.job_id AND invitations.worker_id = applications.worker_id
-			AND invitations.status = 'accepted'`, jobID).Error
-}
-
 // notifyCancellation does nothing for a suspended employer, whose workers are notified already.
 func notifyCancellation(tx *gorm.DB, job model.Job) error {
 	err := checkEmployerActive(tx, job.EmployerID)

@@ -49,11 +49,6 @@ func saveJobChange(tx *gorm.DB, job, updated model.Job) error {
 	if err != nil {
 		return err
 	}
-	if updated.Status == model.JobStatusFilled {
-		if err := hireAcceptedApplicants(tx, job.ID); err != nil {
-			return err
-		}
-	}
 	if updated.Status != model.JobStatusOpen {
 		if err := endRecruitment(tx, jobIDs); err != nil {
 			return err

@@ -49,7 +49,11 @@ export const ApplicationCard = memo(function ApplicationCard({
       )}
       {engagement && (
         <>
-          <EngagementNotice job={job} status="hired" engagement={engagement} />
+          <EngagementNotice
+            job={job}
+            status={status === 'hired' ? 'hired' : 'accepted'}
+            engagement={engagement}
+          />
           <EngagementActions jobId={job.id} engagement={engagement} size="medium" />
         </>
       )}

@@ -13,7 +13,7 @@ import type { TabParamList } from '../../navigation/types';
 import { describeList } from '../../speech/listSpeech';
 import { describeApplication, describeInvitation } from '../../speech/progressSpeech';
 import { useDroppedItemSpeech } from '../../speech/useDroppedItemSpeech';
-import { sortActiveHiresFirst } from '../../utils/jobProgress';
+import { attachAcceptedEngagements, sortActiveHiresFirst } from '../../utils/jobProgress';
 
 const COMMAND_TYPES = { applied: ['apply', 'withdraw'], invitations: ['reply'] } as const;
 
@@ -21,8 +21,11 @@ export function MyJobsScreen({ navigation, route }: BottomTabScreenProps<TabPara
   const { t } = useTranslation();
   const { language } = useLanguage();
   const { items, ...applicationList } = useApplications();
-  const applications = { ...applicationList, items: items && sortActiveHiresFirst(items) };
   const invitations = useInvitations();
+  const applications = {
+    ...applicationList,
+    items: items && sortActiveHiresFirst(attachAcceptedEngagements(items, invitations.items)),
+  };
   const pendingCount = usePendingInvitationCount();
   const segment = route.params?.segment ?? 'applied';
   const getDroppedItemSpeech = useDroppedItemSpeech(COMMAND_TYPES[segment]);
