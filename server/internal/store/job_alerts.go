@@ -19,8 +19,8 @@ func recordJobAlerts(tx *gorm.DB, jobID uuid.UUID, now time.Time) error {
 	if err := tx.Take(&job, "id = ?", jobID).Error; err != nil {
 		return err
 	}
-	// Posts in one trade take turns, so that each counts the alerts that the previous one committed.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "job_alerts:"+job.Trade).Error; err != nil {
+	// The lock serialises posts in one trade, so that each counts the alerts that the previous one committed.
+	if err := lockAdvisoryKey(tx, "job_alerts:"+string(job.Trade)); err != nil {
 		return err
 	}
 	userIDs, err := lockJobAlertRecipients(tx, job, now)

@@ -17,12 +17,9 @@ const sessionLifetime = 90 * 24 * time.Hour
 func (s *Store) CreateSession(ctx context.Context, phone string, language *model.Language) (model.Session, error) {
 	sessionID := uuid.New()
 	err := s.transact(ctx, func(tx *gorm.DB) error {
-		user, err := s.registerUser(tx, phone, model.AppKindWorker)
+		user, err := s.registerActiveUser(tx, phone, model.AppKindWorker)
 		if err != nil {
 			return err
-		}
-		if user.Status == model.UserStatusSuspended {
-			return model.ErrAccountSuspended
 		}
 		if language != nil {
 			if err := tx.Model(&user).Update("language", *language).Error; err != nil {
