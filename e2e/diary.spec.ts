@@ -62,7 +62,7 @@ test('work found elsewhere is added with a half day and an advance', async ({
   await getButton(page, 'Save').click();
   await page.getByRole('tab', { name: 'Half day' }).click();
   await getDayButton(page, 'en').click();
-  await getButton(page, 'Add payment').click();
+  await getButton(page, 'Add amount').click();
   await page.getByRole('tab', { name: 'Advance' }).click();
   await getField(page, 'How much did you get?').fill('1,000');
   await getButton(page, 'Save').click();
@@ -106,7 +106,7 @@ test.describe('with an entry', () => {
   });
 
   test('an amount with paise is refused and stays typed', async ({ page }) => {
-    await getButton(page, 'Add payment').click();
+    await getButton(page, 'Add amount').click();
     await getField(page, 'How much did you get?').fill('427.50');
     await getButton(page, 'Save').click();
 
@@ -142,7 +142,7 @@ test.describe('with an entry', () => {
 
   test('an offline payment survives a restart and is sent once', async ({ page, t, worker }) => {
     await page.route(`${API_URL}/**`, (route) => route.abort());
-    await getButton(page, 'Add payment').click();
+    await getButton(page, 'Add amount').click();
     await getButton(page, 'All that is due: ₹400').click();
     await getButton(page, 'Save').click();
     await expect(page.getByText('Will send when online').last()).toBeVisible();

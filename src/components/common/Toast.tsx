@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import { borderWidths, colors, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,6 +73,8 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radius.input,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.surface,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },

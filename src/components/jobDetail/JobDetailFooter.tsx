@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Job } from '../../api/types';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { JobProgress } from '../../utils/jobProgress';
 import { Notice, Text } from '../common';
 import { ApplyButton } from '../jobs/ApplyButton';
@@ -63,5 +63,5 @@ export function JobDetailFooter({ job, progress, isWaiting }: JobDetailFooterPro
 
 const styles = StyleSheet.create({
   // As high as the button that it replaces, so a second tap lands on nothing else.
-  queued: { minHeight: sizes.primaryButton, alignItems: 'center' },
+  queued: { minHeight: sizes.primaryButton, paddingVertical: spacing.lg },
 });

@@ -33,7 +33,7 @@ export const onboarding: Translation<typeof english> = {
     sentTo: 'भेजा गया:',
     label: '6 अंकों का कोड',
     changeNumber: 'नंबर बदलें',
-    resendIn: '{{time}} बाद दोबारा भेज सकते हैं',
+    resendIn: '{{time}} बाद दोबारा भेजें',
     resend: 'कोड दोबारा भेजें',
     resent: 'हमने नया कोड भेज दिया है।',
     warning: 'यह कोड किसी को न बताएँ, काम देने वाले को भी नहीं।',

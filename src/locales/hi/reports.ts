@@ -18,7 +18,7 @@ export const reports: Translation<typeof english> = {
     textPlaceholder: 'क्या हुआ?',
     characterCount: '{{count}} / {{max}}',
     textTooLong: 'बहुत लंबा है: {{count}} / {{max}}। थोड़ा छोटा करें।',
-    privacy: 'काम देने वाले को आपका नाम नहीं बताया जाएगा।',
+    privacy: 'काम देने वाले को नहीं बताया जाता कि शिकायत किसने की।',
     submit: 'शिकायत भेजें',
   },
   reasons: {
