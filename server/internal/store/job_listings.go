@@ -47,14 +47,15 @@ func (s *Store) GetJobListing(ctx context.Context, workerID, jobID uuid.UUID) (m
 // loadJobListings returns the jobs of jobIDs as workerID sees them, in one query. It does not
 // apply visibleJobSQL. A job whose last day has passed reads as closed.
 func loadJobListings(tx *gorm.DB, workerID uuid.UUID, jobIDs []uuid.UUID) (map[uuid.UUID]model.JobListing, error) {
+	// With a join in place of the subquery, PostgreSQL reads every application of the worker.
 	var rows []jobListingRow
 	err := tx.Raw(`
 		SELECT jobs.*, employers.name AS employer_name, employers.verified AS employer_verified,
-			profile.lat AS home_lat, profile.lng AS home_lng, applications.status AS application_status
+			profile.lat AS home_lat, profile.lng AS home_lng,
+			(SELECT status FROM applications WHERE worker_id = profile.user_id AND job_id = jobs.id) AS application_status
 		FROM jobs
 		JOIN employers ON employers.id = jobs.employer_id
 		JOIN worker_profiles profile ON profile.user_id = ?
-		LEFT JOIN applications ON applications.job_id = jobs.id AND applications.worker_id = profile.user_id
 		WHERE jobs.id IN ?`, workerID, jobIDs).Scan(&rows).Error
 	if err != nil {
 		return nil, err
