@@ -43,14 +43,22 @@ func (client *connection) serve(ctx context.Context) int {
 	client.Connections.Inc()
 	defer client.Connections.Dec()
 
-	if err := client.writeResources(); err != nil {
-		return getCloseCode(err)
-	}
-	// An empty update finds a sign-out or suspension that was published before the subscription.
-	if err := client.sendUpdate(ctx, nil); err != nil {
+	if err := client.confirmSubscription(ctx); err != nil {
 		return getCloseCode(err)
 	}
 	return client.forwardUpdates(ctx, subscriber)
+}
+
+// confirmSubscription checks the session again, to find a sign-out or suspension that was published
+// before the subscription. It then sends the empty update that confirms the connection.
+func (client *connection) confirmSubscription(ctx context.Context) error {
+	if err := client.refreshSession(ctx); err != nil {
+		return err
+	}
+	if err := client.writeResources(); err != nil || !client.session.Suspended {
+		return err
+	}
+	return client.writeResources(model.LiveSession)
 }
 
 func (client *connection) forwardUpdates(ctx context.Context, subscriber *subscription) int {

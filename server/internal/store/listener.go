@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rozkaam/server/internal/model"
 )
@@ -28,13 +29,13 @@ type EventHandlers struct {
 
 // Listener receives the events that any server instance commits, on a connection outside the pool.
 type Listener struct {
-	config *pgx.ConnConfig
-	conn   *pgx.Conn
+	pool *pgxpool.Pool
+	conn *pgx.Conn
 }
 
 // Listen subscribes to the events. The caller must call Run, which closes the connection.
 func (s *Store) Listen(ctx context.Context) (*Listener, error) {
-	listener := &Listener{config: s.pool.Config().ConnConfig}
+	listener := &Listener{pool: s.pool}
 	if err := listener.connect(ctx); err != nil {
 		return nil, fmt.Errorf("listen for database events: %w", err)
 	}
@@ -54,6 +55,8 @@ func (listener *Listener) Run(ctx context.Context, logger *slog.Logger, handlers
 			return
 		}
 		logger.Info("database listener reconnected")
+		// The interruption has probably broken the pooled connections too.
+		listener.pool.Reset()
 		handlers.OnReconnect()
 	}
 }
@@ -61,7 +64,7 @@ func (listener *Listener) Run(ctx context.Context, logger *slog.Logger, handlers
 func (listener *Listener) connect(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
-	conn, err := pgx.ConnectConfig(ctx, listener.config)
+	conn, err := pgx.ConnectConfig(ctx, listener.pool.Config().ConnConfig)
 	if err != nil {
 		return err
 	}
