@@ -4,7 +4,7 @@ import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { waitForCache, waitForLiveConnection } from './support/network';
 import { getButton } from './support/onboarding';
-import { findFreePort, startServer } from './support/server';
+import { getSecondServerPort, startServer } from './support/server';
 
 async function listDeviceTokens({ userId }: TestWorker): Promise<string[]> {
   const rows = await runSql('SELECT token FROM device_tokens WHERE user_id = $1', [userId]);
@@ -19,7 +19,7 @@ test('an invitation made on one server appears in an app connected to another', 
   openTab,
 }) => {
   const job = await createJob(home);
-  const secondServer = await startServer(await findFreePort());
+  const secondServer = await startServer(getSecondServerPort());
   try {
     await Promise.all([waitForLiveConnection(page), openApp({ worker, apiUrl: secondServer.url })]);
     await openTab('MyJobs');
@@ -43,7 +43,7 @@ test('an invitation made while the server was down appears after its restart', a
   openApp,
 }) => {
   const job = await createJob(home);
-  const port = await findFreePort();
+  const port = getSecondServerPort();
   let server = await startServer(port);
   try {
     await Promise.all([waitForLiveConnection(page), openApp({ worker, apiUrl: server.url })]);

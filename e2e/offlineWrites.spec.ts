@@ -7,7 +7,7 @@ import { expect, test } from './support/fixtures';
 import { interceptApi, waitForCache, waitForEmptyOutbox } from './support/network';
 import { getButton } from './support/onboarding';
 import { listApplicationStatuses, queueApplication, QUEUED_LABEL } from './support/outbox';
-import { findFreePort, startServer } from './support/server';
+import { getSecondServerPort, startServer } from './support/server';
 
 test('an application made in airplane mode is created after reconnect', async ({
   page,
@@ -66,7 +66,7 @@ test('an application is created once when the server is killed mid-request', asy
   openApp,
 }) => {
   const job = await createJob(home);
-  const port = await findFreePort();
+  const port = getSecondServerPort();
   let server = await startServer(port);
   const lockHolder = new Client(DATABASE_URL);
   try {

@@ -1,18 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { DATABASE_URL, SERVER_BINARY, SERVER_LOG } from './environment';
+import { API_PORT, DATABASE_URL, SERVER_BINARY, SERVER_LOG } from './environment';
 
-export async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
+/**
+ * Returns the port for a test's own server. It is below the ephemeral range, from which an outgoing
+ * connection could take it while the server restarts.
+ */
+export function getSecondServerPort(): number {
+  return API_PORT + 10_000 + test.info().parallelIndex;
 }
 
 /** Starts a dev server process on the shared test database. */

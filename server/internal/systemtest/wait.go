@@ -1,7 +1,6 @@
 package systemtest
 
 import (
-	"net"
 	"testing"
 	"time"
 
@@ -20,13 +19,4 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 	for deadline := time.Now().Add(WaitTimeout); !condition(); time.Sleep(pollInterval) {
 		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
 	}
-}
-
-// FindFreePort returns a loopback port on which nothing listens.
-func FindFreePort(t testing.TB) int {
-	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return listener.Addr().(*net.TCPAddr).Port
 }
